@@ -1,0 +1,94 @@
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import PQueue from 'p-queue';
+import pTimeout from 'p-timeout';
+import { splitAddress } from '../../common/address.js';
+import { ConnectionError, RequestTimeoutError } from '../drivers/errors.js';
+
+function withTimeout(promise, timeoutMs, signal) {
+    const fallback = () => Promise.reject(new RequestTimeoutError(timeoutMs));
+    // pTimeout ignores `promise` when `signal` has already aborted, which would leave its rejection unhandled.
+    promise.catch(() => {});
+    return pTimeout(promise, { milliseconds: timeoutMs, fallback, signal });
+}
+
+/** Returns a function that runs wire requests one at a time, `requestGapMs` apart, each under a timeout. */
+function createRequestRunner(timing, connectionSignal) {
+    const queue = new PQueue({ concurrency: 1 });
+    let lastFinishedAt = -Infinity;
+
+    return function runRequest(task, { timeoutMs = timing.requestTimeoutMs, gapMs = timing.requestGapMs } = {}) {
+        return queue.add(async () => {
+            const remainingGapMs = lastFinishedAt + gapMs - performance.now();
+            if (remainingGapMs > 0) {
+                await sleep(Math.ceil(remainingGapMs));
+            }
+            connectionSignal.throwIfAborted();
+            const request = new AbortController();
+            try {
+                return await withTimeout(Promise.resolve(task(request.signal)), timeoutMs, connectionSignal);
+            } finally {
+                lastFinishedAt = performance.now();
+                request.abort('settled');
+            }
+        });
+    };
+}
+
+export function resolveDriverAddress(driver, addressText) {
+    const address = splitAddress(addressText);
+    return { ...address, port: address.port ?? driver.defaultPort };
+}
+
+export function getOfflineReason(error) {
+    return error instanceof ConnectionError ? error.reason : 'unreachable';
+}
+
+/** Opens a transport and connects `driver` over it. Aborting `abortController` closes every socket. */
+export function connectDriver({ driver, settings, timing, openTransport, abortController, ...driverCallbacks }) {
+    const { signal } = abortController;
+    setMaxListeners(0, signal);
+
+    async function connect() {
+        const address = resolveDriverAddress(driver, settings.address);
+        const transport = await openTransport({ address, signal });
+        const connection = await driver.connect({
+            transport,
+            address,
+            password: settings.password ?? null,
+            options: settings.options ?? {},
+            timing,
+            signal,
+            runRequest: createRequestRunner(timing, signal),
+            failConnection: (error) => abortController.abort(error),
+            ...driverCallbacks,
+        });
+        return { connection, route: transport.route };
+    }
+
+    return withTimeout(connect(), timing.connectTimeoutMs, signal);
+}
+
+/** Connects read-only, returns one snapshot and disconnects. */
+export async function readSnapshotOnce({ driver, settings, timingOverrides, openTransport }) {
+    const abortController = new AbortController();
+    let latestSnapshot = null;
+    try {
+        await connectDriver({
+            driver,
+            settings,
+            timing: { ...driver.timing, ...timingOverrides },
+            openTransport,
+            abortController,
+            readOnly: true,
+            memory: {},
+            saveMemory: () => {},
+            publishSnapshot: (snapshot) => {
+                latestSnapshot = snapshot;
+            },
+        });
+        return latestSnapshot;
+    } finally {
+        abortController.abort();
+    }
+}
