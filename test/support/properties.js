@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const SEED = Number(process.env.TEST_SEED ?? 20270108);
 
