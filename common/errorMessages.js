@@ -31,6 +31,7 @@ export const ERROR_MESSAGES = {
     invalid_input: 'That value is not valid.',
     invalid_json: 'The request body is not valid JSON.',
     payload_too_large: 'The request is too large.',
+    payload_too_nested: 'The request is nested too deeply.',
     rate_limited: 'Too many tries. Wait a moment and try again.',
 
     unauthorized: 'Sign in to continue.',

@@ -5,10 +5,10 @@ import pTimeout from 'p-timeout';
 import { splitAddress } from '../../common/address.js';
 import { ConnectionError, RequestTimeoutError } from '../drivers/errors.js';
 
+export { ConnectionError };
+
 function withTimeout(promise, timeoutMs, signal) {
     const fallback = () => Promise.reject(new RequestTimeoutError(timeoutMs));
-    // pTimeout ignores `promise` when `signal` has already aborted, which would leave its rejection unhandled.
-    promise.catch(() => {});
     return pTimeout(promise, { milliseconds: timeoutMs, fallback, signal });
 }
 

@@ -1,0 +1,82 @@
+// The observed state is the latest snapshot plus what only history can tell: the last live water reading, equipment
+// that has disappeared, and why heat is on. It is stored, so that it survives a restart.
+
+function getWaterReading(previousBody, body, { now, readingDelayMs }) {
+    const circulatingSince = body.circulating ? (previousBody?.circulatingSince ?? now) : null;
+    const waterTempLive =
+        body.waterTemp !== null && circulatingSince !== null && now - circulatingSince >= readingDelayMs;
+    return {
+        circulatingSince,
+        waterTempLive,
+        waterTemp: waterTempLive ? body.waterTemp : (previousBody?.waterTemp ?? null),
+        waterTempAt: waterTempLive ? now : (previousBody?.waterTempAt ?? null),
+    };
+}
+
+function getHeatCause(previousBody, body, { now, getChangeOrigin }) {
+    if (!body.on || (body.heaterMode ?? 'off') === 'off') {
+        return null;
+    }
+    const isSetpointRaised = !previousBody?.heating && body.setpoint > (previousBody?.setpoint ?? Infinity);
+    if (previousBody?.heatCause && previousBody.heaterMode === body.heaterMode && !isSetpointRaised) {
+        return previousBody.heatCause;
+    }
+    const { actor, source } = getChangeOrigin(body.key);
+    return { actor, source, at: now };
+}
+
+function appendMissingItems(items, previousItems, missingValues) {
+    const reportedKeys = new Set(items.map(({ key }) => key));
+    const missingItems = previousItems.filter(({ key }) => !reportedKeys.has(key));
+    return [...items, ...missingItems.map((item) => ({ ...item, ...missingValues, on: false, missing: true }))];
+}
+
+const NOT_CIRCULATING = { circulatingSince: null, waterTempLive: false };
+
+export const EMPTY_OBSERVED_STATE = {
+    model: null,
+    identity: null,
+    tempUnit: 'F',
+    airTemp: null,
+    serviceMode: false,
+    freezeProtection: false,
+    sharedEquipment: false,
+    themeScope: 'circuit',
+    notice: null,
+    lastSeenAt: null,
+    spaSwitchedAt: null,
+    isPoolDisplaced: false,
+    bodies: [],
+    circuits: [],
+};
+
+export function findBodyOfKind(state, kind) {
+    return state.bodies.find((body) => body.kind === kind && !body.missing);
+}
+
+/** `context` holds `now`, `readingDelayMs` and `getChangeOrigin(bodyKey)`. */
+export function applySnapshot(previousState, snapshot, context) {
+    const bodies = snapshot.bodies.map((body) => {
+        const previousBody = previousState.bodies.find(({ key }) => key === body.key);
+        return {
+            ...body,
+            ...getWaterReading(previousBody, body, context),
+            heatCause: getHeatCause(previousBody, body, context),
+        };
+    });
+    return {
+        ...snapshot,
+        lastSeenAt: context.now,
+        bodies: appendMissingItems(bodies, previousState.bodies, {
+            ...NOT_CIRCULATING,
+            heating: false,
+            heatCause: null,
+        }),
+        circuits: appendMissingItems(snapshot.circuits, previousState.circuits),
+    };
+}
+
+/** The pump may stop while the controller is out of sight, so readings must earn their live state again. */
+export function markOffline(state) {
+    return { ...state, bodies: state.bodies.map((body) => ({ ...body, ...NOT_CIRCULATING })) };
+}

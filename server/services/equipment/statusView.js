@@ -1,0 +1,98 @@
+import { isDeepStrictEqual } from 'node:util';
+import { IANAZone } from 'luxon';
+import { formatZonedTime } from '../zonedTime.js';
+import { findBodyOfKind } from './observedState.js';
+
+function buildControllerView({ record, state, connection, now }) {
+    const { id, accountId, family, name, timeZone } = record;
+    const { model, tempUnit, airTemp, serviceMode, freezeProtection, sharedEquipment, themeScope, notice } = state;
+    return {
+        ...{ id, accountId, family, name, timeZone },
+        ...{ model, tempUnit, airTemp, serviceMode, freezeProtection, sharedEquipment, themeScope, notice },
+        ...connection,
+        utcOffsetMinutes: IANAZone.create(timeZone).offset(now),
+        lastSeenAt: formatZonedTime(state.lastSeenAt, timeZone),
+    };
+}
+
+function buildBodyView(body, { record, state, inventory, changingTargetIds, heatRuns }) {
+    const { id } = inventory.getRow('body', body.key);
+    const isSpaUsingPump = state.sharedEquipment && Boolean(findBodyOfKind(state, 'spa')?.on);
+    return {
+        id,
+        controllerId: record.id,
+        kind: body.kind,
+        on: body.on,
+        paused: body.paused ?? (body.kind === 'pool' && isSpaUsingPump && (body.on || state.isPoolDisplaced)),
+        waterTemp: body.waterTemp,
+        waterTempLive: body.waterTempLive,
+        waterTempAt: formatZonedTime(body.waterTempAt, record.timeZone),
+        setpoint: body.setpoint,
+        minSetpoint: body.minSetpoint,
+        maxSetpoint: body.maxSetpoint,
+        heaterMode: body.heaterMode ?? 'off',
+        heaterModes: body.heaterModes,
+        heating: body.heating,
+        changing: changingTargetIds.has(id),
+        missing: Boolean(body.missing),
+        heatCause: body.heatCause && { ...body.heatCause, at: formatZonedTime(body.heatCause.at, record.timeZone) },
+        heatRun: heatRuns.get(id) ?? null,
+    };
+}
+
+function buildCircuitView(circuit, { record, inventory, changingTargetIds }) {
+    const { id, customName, hidden, showOnLock, lockOrder } = inventory.getRow('circuit', circuit.key);
+    return {
+        id,
+        controllerId: record.id,
+        kind: circuit.kind,
+        name: customName ?? circuit.name,
+        defaultName: circuit.name,
+        on: circuit.on,
+        supportsColor: circuit.supportsColor,
+        colorTheme: circuit.colorTheme,
+        colorThemes: circuit.colorThemes,
+        hidden: hidden ?? circuit.hiddenByDefault,
+        changing: changingTargetIds.has(id),
+        missing: Boolean(circuit.missing),
+        showOnLock,
+        lockOrder,
+    };
+}
+
+/** Builds the `{ controller, bodies, circuits }` that clients see. */
+export function buildStatus(sources) {
+    return {
+        controller: buildControllerView(sources),
+        bodies: sources.state.bodies.map((body) => buildBodyView(body, sources)),
+        circuits: sources.state.circuits.map((circuit) => buildCircuitView(circuit, sources)),
+    };
+}
+
+export function hasSameEquipment(previousStatus, status) {
+    const listIds = ({ bodies, circuits }) => [...bodies, ...circuits].map(({ id }) => id).join();
+    return listIds(previousStatus) === listIds(status);
+}
+
+// These two times advance with every poll. They matter only once `online` or `waterTempLive` changes too.
+function hasChanged(previousView, view) {
+    const ignoredTimes = { lastSeenAt: null, waterTempAt: null };
+    return !isDeepStrictEqual({ ...previousView, ...ignoredTimes }, { ...view, ...ignoredTimes });
+}
+
+/** Returns the objects that differ between two statuses with the same equipment, or null if none does. */
+export function getStatusPatch(previousStatus, status) {
+    const patch = {};
+    if (hasChanged(previousStatus.controller, status.controller)) {
+        patch.controller = status.controller;
+    }
+    for (const listName of ['bodies', 'circuits']) {
+        const changedViews = status[listName].filter((view, index) =>
+            hasChanged(previousStatus[listName][index], view),
+        );
+        if (changedViews.length > 0) {
+            patch[listName] = changedViews;
+        }
+    }
+    return Object.keys(patch).length > 0 ? { controllerId: status.controller.id, ...patch } : null;
+}

@@ -1,0 +1,3 @@
+export function createHeatService() {
+    return { async start() {}, stop() {}, endAllRuns: async () => true };
+}
