@@ -44,11 +44,17 @@ function planHeaterModeWrites(plan) {
     if (!enabledIds) {
         return [planEnabledWrite(thermostat, plan.changes.heaterMode !== 'off')];
     }
+    const sourceWrites = thermostat.sources.flatMap((source) => {
+        const isEnabled = enabledIds.includes(source.id);
+        const statuses = [plan.observed.getStatus(source), plan.expected.getStatus(source)];
+        return statuses.every(({ enable }) => enable === Number(isEnabled))
+            ? []
+            : [planEnabledWrite(source, isEnabled)];
+    });
     // The thermostat is enabled last and disabled first, so that it never starts the wrong source.
-    const items = enabledIds.includes(thermostat.id)
-        ? [...thermostat.sources, thermostat]
-        : [thermostat, ...thermostat.sources];
-    return items.map((item) => planEnabledWrite(item, enabledIds.includes(item.id)));
+    return enabledIds.includes(thermostat.id)
+        ? [...sourceWrites, planEnabledWrite(thermostat, true)]
+        : [planEnabledWrite(thermostat, false), ...sourceWrites];
 }
 
 function planSetpointWrites({ body: { thermostat }, changes }, heaterMode) {

@@ -16,7 +16,7 @@ function sendRequest(socket, id, { type, xml }) {
  * Each attempt has its own socket, which stays open during later attempts. A late reply therefore still counts,
  * and the blocks of two replies never mix.
  */
-async function startAttempt(transport, { request, createMessageHandler, signal, onSend }, onResult) {
+async function startAttempt(transport, { request, createMessageHandler, signal, onSend }, { onBlock, onResult }) {
     const socket = await transport.openDatagramSocket();
     if (signal.aborted) {
         socket.close();
@@ -51,6 +51,8 @@ async function startAttempt(transport, { request, createMessageHandler, signal, 
             if (result) {
                 closeSocket();
                 onResult(result);
+            } else if (message.type === MESSAGE_TYPES.block) {
+                onBlock();
             }
         } catch {
             // A corrupt or oversized reply is treated as a lost one: the next attempt requests it again.
@@ -71,13 +73,20 @@ function runExchange({ transport, timing }, exchange) {
         return null;
     }
     return new Promise((resolve, reject) => {
+        let attemptCount = 0;
         let retryTimer;
 
-        function sendAttempt(attemptNumber) {
-            startAttempt(transport, exchange, resolve).catch(reject);
-            if (attemptNumber < MAX_ATTEMPT_COUNT) {
-                retryTimer = setTimeout(sendAttempt, timing.retryIntervalMs, attemptNumber + 1);
+        function restartRetryTimer() {
+            clearTimeout(retryTimer);
+            if (attemptCount < MAX_ATTEMPT_COUNT) {
+                retryTimer = setTimeout(sendAttempt, timing.retryIntervalMs);
             }
+        }
+
+        function sendAttempt() {
+            attemptCount += 1;
+            restartRetryTimer();
+            startAttempt(transport, exchange, { onBlock: restartRetryTimer, onResult: resolve }).catch(reject);
         }
 
         function cancelRetries() {
@@ -86,7 +95,7 @@ function runExchange({ transport, timing }, exchange) {
         }
 
         signal.addEventListener('abort', cancelRetries, { once: true });
-        sendAttempt(1);
+        sendAttempt();
     });
 }
 

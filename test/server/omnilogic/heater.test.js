@@ -21,9 +21,9 @@ function getEnabledWrites(system) {
 }
 
 test('a mode enables its source, disables the others and then enables the thermostat', async (t) => {
-    const system = await startHeatedSystem(t);
+    const system = await startHeatedSystem(t, { pool: { heaterMode: 'solar' } });
     await system.confirmChange('pool', { heaterMode: 'heatpump' });
-    assert.deepEqual(getEnabledWrites(system), ['gas=0', 'heatPump=1', 'solar=0', 'thermostat=1']);
+    assert.deepEqual(getEnabledWrites(system), ['heatPump=1', 'solar=0', 'thermostat=1']);
 });
 
 test('mode off disables only the thermostat', async (t) => {
