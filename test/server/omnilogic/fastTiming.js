@@ -2,6 +2,7 @@ export const FAST_TIMING = {
     requestGapMs: 1,
     retryIntervalMs: 300,
     requestTimeoutMs: 1200,
+    configurationTimeoutMs: 5000,
     pollIntervalMs: 50,
     confirmPollIntervalMs: 10,
     maxPollFailures: 2,
