@@ -28,6 +28,9 @@ export class PanelClient {
                 createConnection: () => stream,
                 perMessageDeflate: false,
                 maxPayload: MAX_MESSAGE_BYTES,
+                // One message for each event loop turn: a flood cannot stall other controllers, and a reply is
+                // applied before the push that follows it.
+                allowSynchronousEvents: false,
                 // One badly encoded circuit name must not make the whole panel unreachable.
                 skipUTF8Validation: true,
             });
@@ -38,13 +41,10 @@ export class PanelClient {
         });
     }
 
-    /**
-     * Sends `request` and resolves once the panel accepts it. `onReply(objects)` runs synchronously on arrival,
-     * so that a push in the same read is applied after the reply and not overwritten by it.
-     */
-    async sendRequest(request, onReply) {
+    /** Resolves to the objects in the reply. Rejects with an AppError if the panel refuses `request`. */
+    async sendRequest(request) {
         try {
-            await this.#context.runRequest(() => this.#exchangeMessages(request, onReply));
+            return await this.#context.runRequest(() => this.#exchangeMessages(request));
         } catch (error) {
             // Some firmware keeps pushing after it has stopped taking writes, and only a new connection recovers.
             if (error instanceof RequestTimeoutError) {
@@ -54,11 +54,11 @@ export class PanelClient {
         }
     }
 
-    #exchangeMessages(request, onReply) {
+    #exchangeMessages(request) {
         this.#requestCount += 1;
         const messageId = String(this.#requestCount);
         return new Promise((resolve, reject) => {
-            this.#pendingRequest = { messageId, onReply, resolve, reject };
+            this.#pendingRequest = { messageId, resolve, reject };
             this.#webSocket.send(JSON.stringify({ ...request, messageID: messageId }));
         });
     }
@@ -84,13 +84,12 @@ export class PanelClient {
     }
 
     #settleRequest({ command, response, objects }) {
-        const { onReply, resolve, reject } = this.#pendingRequest;
+        const { resolve, reject } = this.#pendingRequest;
         this.#pendingRequest = null;
         if (command === 'Error' || response !== '200') {
             reject(new AppError('controller_refused'));
-            return;
+        } else {
+            resolve(objects);
         }
-        onReply?.(objects);
-        resolve();
     }
 }

@@ -71,9 +71,7 @@ export class PanelConnection {
 
     async #readObjects(types) {
         for (const type of types) {
-            await this.#client.sendRequest(buildReadRequest(type), (objects) =>
-                this.#inventory.replaceObjects(type, objects),
-            );
+            this.#inventory.replaceObjects(type, await this.#client.sendRequest(buildReadRequest(type)));
         }
     }
 

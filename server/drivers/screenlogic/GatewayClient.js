@@ -10,6 +10,16 @@ export function getNextRequestId(requestId) {
     return (requestId + 1) % REQUEST_ID_COUNT;
 }
 
+/** Each push holds a whole status, so only the last one of a read is kept. That bounds the cost of a flood. */
+function dropSupersededPushes(frames) {
+    const lastPush = frames.findLast(({ code }) => code === STATUS_PUSH_CODE);
+    return frames.filter((frame) => frame.code !== STATUS_PUSH_CODE || frame === lastPush);
+}
+
+function isReplyTo(request, { id, code }) {
+    return id === request.id && (code === request.code + 1 || Object.values(ERROR_CODES).includes(code));
+}
+
 /** Exchanges frames with a gateway over one stream. */
 export class GatewayClient {
     #context;
@@ -57,7 +67,7 @@ export class GatewayClient {
 
     #handleChunk(chunk) {
         try {
-            this.#frameDecoder.decodeChunk(chunk).forEach((frame) => this.#handleFrame(frame));
+            dropSupersededPushes(this.#frameDecoder.decodeChunk(chunk)).forEach((frame) => this.#handleFrame(frame));
         } catch (error) {
             this.#context.failConnection(error);
         }
@@ -67,12 +77,14 @@ export class GatewayClient {
         // The id of a push is arbitrary and may equal that of the pending request, so the code is checked first.
         if (frame.code === STATUS_PUSH_CODE) {
             this.#onStatus(frame.payload);
-        } else if (frame.id === this.#pendingRequest?.id) {
-            this.#handleReply(frame, this.#pendingRequest);
+        } else if (this.#pendingRequest && isReplyTo(this.#pendingRequest, frame)) {
+            this.#settleRequest(frame);
         }
     }
 
-    #handleReply({ code, payload }, request) {
+    #settleRequest({ code, payload }) {
+        const request = this.#pendingRequest;
+        this.#pendingRequest = null;
         if (code === request.code + 1) {
             if (request.code === REQUEST_CODES.status) {
                 this.#onStatus(payload);
@@ -80,7 +92,7 @@ export class GatewayClient {
             request.resolve(payload);
         } else if (code === ERROR_CODES.loginRefused) {
             request.reject(new ConnectionError('wrong_password'));
-        } else if (code === ERROR_CODES.unknownRequest || code === ERROR_CODES.badParameter) {
+        } else {
             request.reject(new AppError('controller_refused'));
         }
     }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { describe, test } from 'node:test';
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { intelliCenterDriver } from '../../../server/drivers/intellicenter/index.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { changeBody, changeCircuit, CONFIRMED, findBody, findCircuit, recordEvents } from './driverHarness.js';
@@ -135,6 +136,16 @@ describe('pushes', () => {
             }
         };
         assert.equal(findBody(await readSnapshot(panel), 'spa').on, true);
+    });
+
+    test('yields to the event loop during a burst of pushes', async (t) => {
+        const { panel, session } = await connectToPanel(t);
+        for (let airTemp = 1; airTemp <= 50; airTemp += 1) {
+            panel.pushParams('_AIR', { SOURCE: String(airTemp) });
+        }
+        await once(session, 'snapshot');
+        await waitForNextTurn();
+        assert.ok(session.snapshot.airTemp < 50);
     });
 
     test('shows a spa that the panel stopped along with a light', async (t) => {

@@ -40,6 +40,22 @@ describe('handshake', () => {
         assert.equal(writeSpy.mock.calls[0].arguments[0].toString(), 'CONNECTSERVERHOST\r\n\r\n');
     });
 
+    test('pauses for greetingDelayMs before the first frame', async () => {
+        const gaps = [];
+        function connect(context) {
+            function runRequest(task, options) {
+                gaps.push(options?.gapMs);
+                return context.runRequest(task, options);
+            }
+            return screenLogicDriver.connect({ ...context, runRequest });
+        }
+        await readSnapshot(await startGateway(), {
+            driver: { ...screenLogicDriver, connect },
+            timing: { greetingDelayMs: 7 },
+        });
+        assert.equal(gaps[1], 7);
+    });
+
     test('defaults to 250 ms pauses, a 3 s timeout and a poll every 30 s', () => {
         const { greetingDelayMs, requestGapMs, requestTimeoutMs, pollIntervalMs } = screenLogicDriver.timing;
         assert.deepEqual([greetingDelayMs, requestGapMs, requestTimeoutMs, pollIntervalMs], [250, 250, 3000, 30_000]);
@@ -139,6 +155,14 @@ describe('status', () => {
             await assert.rejects(readGateway({ state }), { reason: 'syncing' });
         });
     }
+
+    test('publishes only the last status of a burst of pushes', async (t) => {
+        const { gateway, session } = await connectToGateway(t);
+        const payloads = [71, 72, 73].map((airTemp) => buildPayloads({ airTemp }).status);
+        gateway.sendFrames(...payloads.map((payload) => ({ id: 0, code: CODES.statusPush, payload })));
+        const [{ airTemp }] = await once(session, 'snapshot');
+        assert.equal(airTemp, 73);
+    });
 
     test('a poll pings and reads the status', async (t) => {
         const { gateway } = await connectToGateway(t, {
