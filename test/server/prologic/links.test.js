@@ -128,13 +128,11 @@ for (const link of LINKS) {
         });
 
         test('keeps its setpoints across a reconnect without walking the menu', async (testContext) => {
-            const { simulator, session, panel, getBody, waitForPolls } = await startReadyPanel(testContext, {
+            const { panel, getBody, reconnect, waitForPolls } = await startReadyPanel(testContext, {
                 link,
                 pool: HEATED_SPA,
             });
-            await simulator.powerOff();
-            await waitUntil(() => !session.snapshot);
-            await simulator.powerOn();
+            await reconnect();
             await waitForPolls();
             assert.equal(getBody('spa').setpoint, 100);
             assert.deepEqual(panel.pressedKeys, []);

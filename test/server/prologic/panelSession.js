@@ -14,7 +14,6 @@ export const RS485 = { name: 'RS-485', driver: rs485Driver, startSimulator: star
 export const LINKS = [AQUA_CONNECT, RS485];
 
 export const OK = { result: 'ok', code: null };
-export const TIMED_OUT = { result: 'timeout', code: 'controller_timeout' };
 /** Detects a lost press by the count of unchanged readings alone. */
 export const NO_PRESS_TIMEOUTS = { toggleTimeoutMs: 0, menuKeyTimeoutMs: 0 };
 
@@ -53,7 +52,6 @@ export async function startPanel(testContext, { link = RS485, pool, quirks, timi
         simulator,
         panel,
         session,
-        getMemory: () => memory,
         getBody: (kind) => session.snapshot?.bodies.find((body) => body.kind === kind),
         getCircuit: (key) => session.snapshot?.circuits.find((circuit) => circuit.key === key),
         changeBody: (kind, changes, onProgress) => submitChange('body', kind, changes, onProgress),
@@ -64,6 +62,14 @@ export async function startPanel(testContext, { link = RS485, pool, quirks, timi
         async waitForPolls(pollCount = 10) {
             const expectedCount = snapshotCount + pollCount;
             await waitUntil(() => snapshotCount >= expectedCount);
+        },
+        /** Resolves once the driver has finished every earlier command, by queueing one that needs no press. */
+        waitForQueue: () => submitChange('circuit', 'aux2', { on: false }),
+        async reconnect() {
+            await simulator.powerOff();
+            await waitUntil(() => !session.snapshot);
+            await simulator.powerOn();
+            await waitUntil(() => session.snapshot);
         },
         waitForSetpoints: () =>
             waitUntil(

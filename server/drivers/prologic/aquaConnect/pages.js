@@ -21,10 +21,8 @@ function extractText(html) {
 
 /** Parses the reply to a read, or returns null. `slotStates[slot]` is undefined for an absent slot. */
 export function parseStatusPage(html) {
-    const fields = html
-        .split(/<body[^<>]*>/i)
-        .at(-1)
-        .split('xxx', 4);
+    const [, body = html] = html.split(/<body[^<>]*>/i, 2);
+    const fields = body.split('xxx', 4);
     if (fields.length < 4) {
         return null;
     }

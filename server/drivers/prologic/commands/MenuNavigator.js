@@ -22,7 +22,8 @@ export class MenuNavigator {
     #labels = [];
     #hasOpenedMenu;
     #pressCount = 0;
-    #consecutiveUnansweredCount = 0;
+    /** Consecutive unanswered presses, by key. */
+    #unansweredCounts = {};
     /** True if a press had no visible effect: it was lost, or its screen is late. */
     #mayHavePendingPress;
 
@@ -48,7 +49,8 @@ export class MenuNavigator {
 
     async pressKey(key, { isAnswered, beforePress }) {
         const { keypad, timing, extendDeadline } = this.#operation;
-        if (this.#pressCount === MAX_PRESS_COUNT || this.#consecutiveUnansweredCount >= timing.maxMenuKeyPresses) {
+        const unansweredCount = this.#unansweredCounts[key] ?? 0;
+        if (this.#pressCount === MAX_PRESS_COUNT || unansweredCount >= timing.maxMenuKeyPresses) {
             throw new AppError('controller_timeout');
         }
         this.#pressCount += 1;
@@ -59,7 +61,7 @@ export class MenuNavigator {
             isAnswered: () => isAnswered(this.#panel.page),
             beforePress,
         });
-        this.#consecutiveUnansweredCount = wasAnswered ? 0 : this.#consecutiveUnansweredCount + 1;
+        this.#unansweredCounts[key] = wasAnswered ? 0 : unansweredCount + 1;
         this.#mayHavePendingPress ||= !wasAnswered;
         this.#hasOpenedMenu ||= wasAnswered;
         if (this.#hasOpenedMenu) {
@@ -75,7 +77,9 @@ export class MenuNavigator {
     /** Returns every heater item. The Settings header must be on screen. */
     async readHeaterItems() {
         const itemsByLabel = new Map();
-        while (await this.#moveToNextItem()) {
+        let mayHaveMoreItems = true;
+        while (mayHaveMoreItems) {
+            mayHaveMoreItems = await this.#moveToNextItem();
             const { type, label } = this.#panel.page;
             // A late Right could have skipped an item.
             await this.#flushPendingPresses(label);
@@ -142,7 +146,7 @@ export class MenuNavigator {
     async leaveMenu() {
         this.#operation = { ...this.#operation, signal: undefined };
         this.#pressCount = 0;
-        this.#consecutiveUnansweredCount = 0;
+        this.#unansweredCounts = {};
         await this.#operation.keypad.readScreen();
         let isMenuOpen = this.#hasOpenedMenu ? !this.#panel.page.idleId : this.#panel.page.isMenu;
         for (let attemptCount = 0; isMenuOpen && attemptCount < MAX_EXIT_ATTEMPTS; attemptCount += 1) {
@@ -177,7 +181,7 @@ export class MenuNavigator {
     }
 
     async #moveToPreviousItem() {
-        const previousLabel = this.#labels[this.#labels.indexOf(this.#panel.page.label) - 1];
+        const previousLabel = this.#labels.at(this.#labels.indexOf(this.#panel.page.label) - 1);
         await this.#moveToAnotherPage('left');
         this.#assertLabel(previousLabel);
     }

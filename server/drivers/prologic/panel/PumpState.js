@@ -43,25 +43,17 @@ export class PumpState {
         return this.isRunning && !this.#isHeaterLit && Date.now() < this.#memory.values.coolDownEndsAt;
     }
 
-    get #isSpaOn() {
-        return this.isSwitchedOn && this.selectedBodyKind === 'spa';
-    }
-
     isCirculating(kind) {
         return this.isRunning && this.selectedBodyKind === kind;
     }
 
-    /** A pool that resumes when the spa ends is on, though not circulating. */
     isBodyOn(kind) {
-        if (kind === 'spa') {
-            return this.#isSpaOn;
-        }
-        return this.#isSpaOn ? this.#memory.values.wasFilterOnBeforeSpa === true : this.isSwitchedOn;
+        return this.isSwitchedOn && this.selectedBodyKind === kind;
     }
 
     observeLeds(leds) {
         const { valvePosition, isRunning, isSwitchedOn } = this;
-        const previous = { valvePosition, isRunning, isSwitchedOn, isSpaOn: this.#isSpaOn };
+        const previous = { valvePosition, isRunning, isSwitchedOn, isSpaOn: this.isBodyOn('spa') };
         this.valvePosition = ['spillover', 'spa', 'pool'].find((position) => isLit(leds[position]));
         this.isRunning = isLit(leds.filter);
         this.#isHeaterLit = isLit(leds.heater);
@@ -89,8 +81,9 @@ export class PumpState {
             this.#restartsAfterPause = previous.isSwitchedOn;
             this.#pauseEndsAt = previous.isSwitchedOn ? Date.now() + this.#timing.valvePauseMs : 0;
         }
-        if (this.#isSpaOn !== previous.isSpaOn) {
-            this.#memory.updateValues({ wasFilterOnBeforeSpa: this.#isSpaOn ? previous.isSwitchedOn : null });
+        const isSpaOn = this.isBodyOn('spa');
+        if (isSpaOn !== previous.isSpaOn) {
+            this.#memory.updateValues({ wasFilterOnBeforeSpa: isSpaOn ? previous.isSwitchedOn : null });
         }
     }
 }
