@@ -47,11 +47,12 @@ export function getOfflineReason(error) {
 /** Opens a transport and connects `driver` over it. Aborting `abortController` closes every socket. */
 export function connectDriver({ driver, settings, timing, openTransport, abortController, ...driverCallbacks }) {
     const { signal } = abortController;
+    const failConnection = (error) => abortController.abort(error);
     setMaxListeners(0, signal);
 
     async function connect() {
         const address = resolveDriverAddress(driver, settings.address);
-        const transport = await openTransport({ address, signal });
+        const transport = await openTransport({ address, signal, failConnection });
         const connection = await driver.connect({
             transport,
             address,
@@ -60,7 +61,7 @@ export function connectDriver({ driver, settings, timing, openTransport, abortCo
             timing,
             signal,
             runRequest: createRequestRunner(timing, signal),
-            failConnection: (error) => abortController.abort(error),
+            failConnection,
             ...driverCallbacks,
         });
         return { connection, route: transport.route };

@@ -3,6 +3,7 @@ CREATE TABLE kiosk_devices (
     id uuid PRIMARY KEY,
     account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
     controller_id uuid NOT NULL REFERENCES controllers ON DELETE CASCADE,
+    home_controller_id uuid REFERENCES controllers ON DELETE SET NULL,
     name text NOT NULL,
     owner_pin_hash text NOT NULL,
     temp_unit text NOT NULL,
@@ -19,6 +20,7 @@ CREATE TABLE kiosk_devices (
 );
 CREATE INDEX ON kiosk_devices (account_id);
 CREATE INDEX ON kiosk_devices (controller_id);
+CREATE INDEX ON kiosk_devices (home_controller_id);
 
 CREATE TABLE guests (
     id uuid PRIMARY KEY,

@@ -9,6 +9,8 @@ export function defineAccessModels(sequelize) {
         id: defineUuidKey(),
         accountId: UUID,
         controllerId: UUID,
+        // The controller chosen at linking. Unlike controllerId it never changes, so it says which home the tablet is in.
+        homeControllerId: UUID,
         name: TEXT,
         ownerPinHash: TEXT,
         tempUnit: TEXT,

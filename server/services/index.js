@@ -18,6 +18,7 @@ import { createRemovalService } from './removals.js';
 import { createSceneRunner } from './sceneRunner.js';
 import { createSceneService } from './scenes.js';
 import { createSignInCodeService } from './signInCodes.js';
+import { createTabletLinkService } from './tabletLinks.js';
 import { createTokenService } from './tokens.js';
 import { createTransportService } from './transports.js';
 
@@ -29,6 +30,7 @@ const SERVICE_FACTORIES = {
     transports: createTransportService,
     equipment: createEquipmentService,
     liveClients: createLiveClientService,
+    tabletLinks: createTabletLinkService,
     entitlements: createEntitlementService,
     signInCodes: createSignInCodeService,
     accounts: createAccountService,

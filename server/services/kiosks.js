@@ -43,6 +43,7 @@ export function createKioskService({ database, clock, live, secrets, tokens, equ
             const attributes = {
                 accountId,
                 controllerId,
+                homeControllerId: controllerId,
                 name: name ?? (kioskCount === 0 ? 'Wall panel' : `Wall panel ${kioskCount + 1}`),
                 ownerPinHash: await hashOwnerPin(accountId, ownerPin, transaction),
                 tempUnit: controller.state.tempUnit === 'C' ? 'C' : account.tempUnit,

@@ -9,7 +9,7 @@ const MIN_IDLE_EXTENSION_MS = 10 * SECOND_MS;
 
 const PRINCIPAL_QUERY = `
     SELECT t.id AS "tokenId", t.kind, t.account_id AS "accountId", t.idle_expires_at AS "idleExpiresAt",
-        t.kiosk_id AS "kioskId", t.guest_id AS "guestId",
+        t.kiosk_id AS "kioskId", t.guest_id AS "guestId", k.home_controller_id AS "homeControllerId",
         k.name AS "kioskName", k.controller_id AS "controllerId", k.auto_lock_minutes AS "autoLockMinutes",
         (SELECT name FROM guests WHERE id = t.guest_id) AS "guestName",
         (SELECT subscription_expires_at FROM accounts WHERE id = t.account_id) AS "subscriptionExpiresAt"

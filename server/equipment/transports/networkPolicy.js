@@ -9,7 +9,6 @@ export async function resolveDirectIp(host, controllerNetworks, lookupHost = loo
     if (controllerNetworks.length === 0) {
         return null;
     }
-    // A name that only the home network knows is for the tablet to resolve.
     const resolved = await lookupHost(host, { family: 4 }).catch(() => null);
     const isInside = (range) => ipaddr.IPv4.parse(resolved.address).match(ipaddr.IPv4.parseCIDR(range));
     return resolved && controllerNetworks.some(isInside) ? resolved.address : null;

@@ -27,7 +27,7 @@ export class TrackedController {
     #isRegistering = false;
     #hasObservedSnapshot = false;
 
-    /** `dependencies` holds `events`, `clock`, `tasks` and `readingDelayMs`. */
+    /** `dependencies` holds `events`, `clock`, `tasks`, `refineOfflineReason` and `readingDelayMs`. */
     constructor(record, inventory, dependencies) {
         this.record = record;
         this.inventory = inventory;
@@ -53,7 +53,7 @@ export class TrackedController {
         this.session = session;
         this.#handleOffline('connecting');
         session.on('snapshot', () => this.processSnapshot());
-        session.on('offline', (reason) => this.#handleOffline(reason));
+        session.on('offline', (reason) => this.#handleOffline(this.#dependencies.refineOfflineReason(this, reason)));
         session.start();
     }
 

@@ -55,7 +55,8 @@ export function createEquipmentService({ database, clock, live, tasks, logger, s
     }
 
     function addController(record, inventory = new Inventory(database, record.id)) {
-        const dependencies = { events, clock, tasks, readingDelayMs: timing.readingDelayMs };
+        const { refineOfflineReason } = transports;
+        const dependencies = { events, clock, tasks, refineOfflineReason, readingDelayMs: timing.readingDelayMs };
         const controller = new TrackedController(record, inventory, dependencies);
         controllersById.set(controller.id, controller);
         controllersByAccountId.set(controller.accountId, [...listAccountControllers(controller.accountId), controller]);
