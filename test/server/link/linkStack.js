@@ -13,6 +13,14 @@ export function waitForOfflineReason(pool, expectedReason) {
     return pool.waitForStatus(({ controller }) => controller.offlineReason === expectedReason);
 }
 
+/** Resolves to the spa once its heater is known. ProLogic learns that from its menu after it has connected. */
+export async function waitForSpaHeater(pool) {
+    await pool.waitForStatus(({ bodies }) =>
+        bodies.some(({ kind, heaterModes }) => kind === 'spa' && heaterModes.length > 0),
+    );
+    return pool.getBody('spa');
+}
+
 /** Starts a shared stack that may dial nothing itself, so that every controller needs a tablet. */
 export async function startLinkStack(options) {
     const tablets = [];
