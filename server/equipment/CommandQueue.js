@@ -77,14 +77,35 @@ export class CommandQueue {
             command.setDeadline(this.#timing.commandTimeoutMs);
         }
         const snapshotCountBeforeSend = this.#snapshotCount;
-        const { targetType, key, changes, signal } = command;
+        const signal = command.beginAttempt();
+        const isAcknowledged = await this.#applyChange(command, signal);
+        if (signal.reason === 'overridden') {
+            await this.#sendCommand(command);
+            return;
+        }
+        command.markSent();
+        if (isAcknowledged) {
+            this.#awaitConfirmation(command, this.#snapshotCount > snapshotCountBeforeSend);
+        } else {
+            // The write may still have arrived, so the next snapshot decides.
+            this.#schedulePoll(0);
+        }
+    }
+
+    async #applyChange(command, signal) {
+        const { targetType, key, changes } = command;
         const reportProgress = (timeoutMs) => this.#startSlowWork(timeoutMs, command);
         try {
             await this.#connection.applyChange({ targetType, key, changes }, { signal, reportProgress });
-            command.markSent();
-            this.#awaitConfirmation(command, this.#snapshotCount > snapshotCountBeforeSend);
+            return true;
         } catch (error) {
-            this.#handleSendError(command, error);
+            const wasCancelled = signal.aborted && (error === signal.reason || error.name === 'AbortError');
+            if (error instanceof AppError) {
+                command.fail(error.code);
+            } else if (!wasCancelled && !(error instanceof RequestTimeoutError)) {
+                this.#abortController.abort(error);
+            }
+            return false;
         } finally {
             this.#slowWorkEndsAt = 0;
         }
@@ -98,19 +119,6 @@ export class CommandQueue {
         } else {
             // A snapshot that predates the write is no evidence of its result.
             this.#schedulePoll(0);
-        }
-    }
-
-    #handleSendError(command, error) {
-        const wasCancelled = command.signal.aborted && (error === command.signal.reason || error.name === 'AbortError');
-        if (error instanceof AppError) {
-            command.fail(error.code);
-        } else if (error instanceof RequestTimeoutError || wasCancelled) {
-            // The write may have arrived, so the next snapshot decides.
-            command.markSent();
-            this.#schedulePoll(0);
-        } else {
-            this.#abortController.abort(error);
         }
     }
 

@@ -7,6 +7,7 @@ export class PendingCommand {
     isSent = false;
     isSlow = false;
     #abortController = new AbortController();
+    #attemptAbortController = null;
     #deadlineTimer;
     #onProgress;
     #resolveSent;
@@ -28,6 +29,12 @@ export class PendingCommand {
 
     get signal() {
         return this.#abortController.signal;
+    }
+
+    /** Returns the signal for one attempt to send. It also aborts when a newer command overrides some of the values. */
+    beginAttempt() {
+        this.#attemptAbortController = new AbortController();
+        return this.#attemptAbortController.signal;
     }
 
     setDeadline(timeoutMs) {
@@ -72,9 +79,13 @@ export class PendingCommand {
         if (remainingChanges.heaterMode === undefined) {
             delete remainingChanges.nativeHeaterMode;
         }
+        const remainingCount = Object.keys(remainingChanges).length;
+        const isOverridden = remainingCount < Object.keys(this.changes).length;
         this.changes = remainingChanges;
-        if (Object.keys(remainingChanges).length === 0) {
+        if (remainingCount === 0) {
             this.#settle(newerCommand.outcome);
+        } else if (isOverridden && !this.isSent) {
+            this.#attemptAbortController?.abort('overridden');
         }
     }
 
@@ -91,5 +102,6 @@ export class PendingCommand {
         this.#resolveSent();
         this.#resolveOutcome(outcome);
         this.#abortController.abort('settled');
+        this.#attemptAbortController?.abort('settled');
     }
 }
