@@ -62,6 +62,8 @@ export function createHouseholdFactory({ url, mail, setSubscriptionExpiry }) {
             getStatus,
             getBody: async (kind) => (await getStatus()).bodies.find((body) => body.kind === kind),
             getCircuit: async (name) => (await getStatus()).circuits.find((circuit) => circuit.name === name),
+            waitForBody: (kind, isExpected) =>
+                waitUntil(() => pool.getBody(kind).then((body) => isExpected(body) && body), { intervalMs: 25 }),
             waitForStatus: (isExpected) =>
                 waitUntil(() => getStatus().then((status) => isExpected(status) && status), { intervalMs: 25 }),
         };

@@ -8,7 +8,11 @@ import { createTestClock } from './testClock.js';
 
 // All of a file's tests share one IP address, and poll faster than any screen does.
 const UNREACHED_LIMIT = { points: 1_000_000, duration: 1 };
-const TEST_RATE_LIMITS = { authRequestsPerIp: UNREACHED_LIMIT, requestsPerDevice: UNREACHED_LIMIT };
+const TEST_RATE_LIMITS = {
+    authRequestsPerIp: UNREACHED_LIMIT,
+    requestsPerDevice: UNREACHED_LIMIT,
+    liveEventsPerSocket: UNREACHED_LIMIT,
+};
 
 export function generateDatabaseName() {
     return `lanai_test_${randomUUID().replaceAll('-', '')}`;
