@@ -1,0 +1,3 @@
+import { defineConformanceSuite } from './conformanceSuite.js';
+
+defineConformanceSuite({ title: 'IntelliCenter', family: 'familyA_native' });

@@ -1,0 +1,3 @@
+import { defineConformanceSuite } from './conformanceSuite.js';
+
+defineConformanceSuite({ title: 'OmniHub and OmniPL', family: 'familyB_compact' });

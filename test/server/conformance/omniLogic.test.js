@@ -1,0 +1,3 @@
+import { defineConformanceSuite } from './conformanceSuite.js';
+
+defineConformanceSuite({ title: 'OmniLogic', family: 'familyB_standard' });

@@ -1,0 +1,3 @@
+import { defineConformanceSuite } from './conformanceSuite.js';
+
+defineConformanceSuite({ title: 'ScreenLogic', family: 'familyA_gateway', reportsMissingHeater: false });
