@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '../../../common/durations.js';
+import { waitUntil } from '../../support/waitUntil.js';
 import { startLinkStack, waitForOnline } from './linkStack.js';
 
 const stack = await startLinkStack({
@@ -16,9 +17,10 @@ test('a session skips its backoff delay when a tablet appears', async () => {
     assert.equal((await waitForOnline(pool)).controller.route, 'tablet');
 });
 
-test('a tablet is unlinked even if ending its heat runs never finishes', async (testContext) => {
+test('a tablet is unlinked when ending its heat runs exceeds the timeout', async (testContext) => {
     const { owner, kiosk } = await stack.createLinkedHousehold();
-    testContext.mock.method(stack.getActive().services.heat, 'endAllRuns', () => new Promise(() => {}));
+    const waitUntilUnlinked = () => waitUntil(async () => (await owner.api.get('/kiosks')).length === 0);
+    testContext.mock.method(stack.getActive().services.heat, 'endAllRuns', waitUntilUnlinked);
 
     assert.deepEqual(await owner.api.delete(`/kiosks/${kiosk.id}`), { heatLeftOn: ['Back garden'] });
     assert.deepEqual(await owner.api.get('/kiosks'), []);
