@@ -1,0 +1,1 @@
+export { SystemLinkScreen as default } from '../components/deferred';

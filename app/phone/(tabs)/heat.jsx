@@ -1,0 +1,1 @@
+export { SmartHeatScreen as default } from '../../../components/deferred';

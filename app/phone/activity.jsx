@@ -1,0 +1,5 @@
+import { ActivityScreen } from '../../components/deferred';
+
+export default function PhoneActivity() {
+    return <ActivityScreen hasBackButton />;
+}

@@ -1,0 +1,1 @@
+export { AddSystemScreen as default } from '../../components/deferred';

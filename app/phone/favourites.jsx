@@ -1,0 +1,5 @@
+import { FavouritesScreen } from '../../components/deferred';
+
+export default function PhoneFavourites() {
+    return <FavouritesScreen hasBackButton />;
+}

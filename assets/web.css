@@ -1,0 +1,19 @@
+html {
+    background: #16161e;
+    color-scheme: dark;
+    overscroll-behavior: none;
+    -webkit-font-smoothing: antialiased;
+}
+
+* {
+    scrollbar-color: rgba(255, 255, 255, 0.2) transparent;
+    scrollbar-width: thin;
+}
+
+select {
+    appearance: none;
+}
+
+option {
+    background: #1e1e2c;
+}

@@ -1,0 +1,16 @@
+import { usePool } from '../hooks/pool';
+import { formatReading } from '../utils/temperatureText';
+import Text from './Text';
+
+export default function WaterTemperature({ body, isLive, fontSize }) {
+    const { displayUnit } = usePool();
+    return (
+        <Text
+            variant="display"
+            tone={isLive && body.waterTempLive ? 'default' : 'muted'}
+            style={{ fontSize, lineHeight: Math.round(fontSize * 1.06) }}
+        >
+            {formatReading(body.waterTemp, displayUnit)}
+        </Text>
+    );
+}
