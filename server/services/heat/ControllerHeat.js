@@ -1,0 +1,202 @@
+import PQueue from 'p-queue';
+import { AppError } from '../../../common/AppError.js';
+import { SECOND_MS } from '../../../common/durations.js';
+import { advanceHeat, getNextAdvanceTime } from '../../heat/advanceHeat.js';
+import { findRun } from '../../heat/run.js';
+import { invalidatePlans, setSchedules } from '../../heat/state.js';
+import { SCHEDULE_ORIGIN } from '../activity.js';
+import { HeatPublisher } from './HeatPublisher.js';
+import { SystemObserver } from './SystemObserver.js';
+import { getNextSampleTime } from './temperatureSamples.js';
+
+const SUCCESS = { result: 'ok', code: null };
+const ERROR_RETRY_MS = 5 * SECOND_MS;
+
+/** Drives one controller's smart heat, one step at a time: advance the state, store it, and only then send commands. */
+export class ControllerHeat {
+    controller;
+    state;
+    hasUnsavedHistory = false;
+    #dependencies;
+    #observer;
+    #publisher;
+    #queue = new PQueue({ concurrency: 1 });
+    #isAdvanceQueued = false;
+    #hasStatusChanged = false;
+    #isStateUncertain = false;
+    #isStopped = false;
+    #idlePeriod = { from: 0, to: 0 };
+
+    /** `dependencies` holds `clock`, `live`, `tasks`, `store`, `samples` and `reporter`. */
+    constructor(controller, state, dependencies) {
+        this.controller = controller;
+        this.state = state;
+        this.#dependencies = dependencies;
+        this.#observer = new SystemObserver(controller, dependencies.clock.now());
+        this.#publisher = new HeatPublisher(controller, dependencies.live);
+    }
+
+    /** Returns the `{ state, system, now }` that the functions of server/heat take. */
+    getContext(state = this.state) {
+        const now = this.#dependencies.clock.now();
+        return { state, system: this.#observer.getSystem(now), now };
+    }
+
+    /** Also true after the clock has been set back. */
+    isDue(now) {
+        return now >= this.#idlePeriod.to || now < this.#idlePeriod.from;
+    }
+
+    stop() {
+        this.#isStopped = true;
+    }
+
+    suspendStarts(durationMs) {
+        this.#observer.startsSuspendedUntil = this.#dependencies.clock.now() + durationMs;
+    }
+
+    publishChanges() {
+        this.#publisher.publishChanges(this.getContext());
+    }
+
+    handleStatus() {
+        if (this.#observer.observeStatus(this.#dependencies.clock.now())) {
+            this.#hasStatusChanged = true;
+            this.requestAdvance();
+        }
+    }
+
+    handleCommand(change, origin, outcome) {
+        const command = this.#observer.observeCommand(change, origin, outcome);
+        outcome.then(() => {
+            this.#observer.commands.settleCommand(command, this.#dependencies.clock.now());
+            if (this.state.runs.length > 0) {
+                this.requestAdvance();
+            }
+        });
+    }
+
+    requestAdvance() {
+        if (this.#isAdvanceQueued) {
+            return;
+        }
+        this.#isAdvanceQueued = true;
+        const advanced = this.#queue.add(async () => {
+            // Leaves the event that asked for this step, so that the step's own status events do not nest inside it.
+            await Promise.resolve();
+            this.#isAdvanceQueued = false;
+            await this.#advance();
+        });
+        this.#dependencies.tasks.track('advance smart heat', advanced);
+    }
+
+    /** Advances from the state that `changeState(context)` returns. Resolves as #advance does. */
+    async advanceFrom(changeState) {
+        const outcomes = await this.#queue.add(() => this.#advance(changeState));
+        if (this.#isStopped) {
+            throw new AppError('unavailable');
+        }
+        return outcomes;
+    }
+
+    /** Advances until no command is pending. Resolves to the first failure of the body's run, or else to SUCCESS. */
+    async applyChange(bodyId, changeState) {
+        const outcomes = await this.advanceFrom(changeState);
+        const pendingCommands = this.#observer.commands.listPendingCommands();
+        // A step that was queued earlier may have sent the run's command.
+        const runCommand = pendingCommands.find((command) => command.bodyId === bodyId && !command.isFromPerson);
+        const outcome = await (outcomes.get(bodyId) ?? runCommand?.outcome ?? SUCCESS);
+        if (outcome.result !== 'ok' || (pendingCommands.length === 0 && !outcomes.has(bodyId))) {
+            return outcome;
+        }
+        await Promise.all(pendingCommands.map((command) => command.outcome));
+        return this.applyChange(bodyId);
+    }
+
+    /** `writeSchedules(context)` stores a change and resolves to the new list. No step runs in between. */
+    changeSchedules(writeSchedules) {
+        return this.#queue.add(async () => {
+            this.state = setSchedules(this.state, await writeSchedules(this.getContext()));
+            await this.#dependencies.tasks.track('advance smart heat', this.#advance());
+        });
+    }
+
+    /** Resolves to the outcomes of the commands that it sent, keyed by body id. */
+    async #advance(changeState = ({ state }) => state) {
+        if (this.#isStopped) {
+            return new Map();
+        }
+        const { clock, samples, reporter } = this.#dependencies;
+        const startedAt = clock.now();
+        if (this.#hasStatusChanged || startedAt < this.#idlePeriod.from) {
+            this.#hasStatusChanged = false;
+            this.state = invalidatePlans(this.state);
+        }
+        this.#idlePeriod = { from: startedAt, to: startedAt + ERROR_RETRY_MS };
+        if (this.#isStateUncertain) {
+            await this.#reloadState();
+        }
+
+        const changedState = changeState(this.getContext());
+        this.#forgetOutdatedPersonChanges(changedState);
+        const context = this.getContext(changedState);
+        const { state, effects } = advanceHeat(context);
+        this.#forgetOutdatedPersonChanges(state);
+        // Alerts go first: a kill before the save repeats them, which their keys absorb, instead of losing them.
+        await reporter.raiseAlerts(this.controller, context.system, effects);
+        await this.#saveState(state);
+        if (this.#isStopped) {
+            return new Map();
+        }
+
+        const commands = effects.filter(({ type }) => type === 'command');
+        const outcomes = new Map(commands.map((command) => [command.bodyId, this.#sendCommand(command)]));
+        reporter.logActivity(this.controller, effects, outcomes);
+        samples.recordSample(this.controller.id, context);
+        this.publishChanges();
+        const dueAt = Math.min(getNextAdvanceTime({ ...context, state }), getNextSampleTime(context.now));
+        this.#idlePeriod = { from: context.now, to: dueAt };
+        return outcomes;
+    }
+
+    /** What a person asked for before a run started or began to end says nothing about what it does next. */
+    #forgetOutdatedPersonChanges(state) {
+        for (const { bodyId, requests } of state.runs) {
+            if (findRun(this.state, bodyId)?.requests.length !== requests.length) {
+                this.#observer.commands.forgetPersonChanges(bodyId);
+            }
+        }
+    }
+
+    async #saveState(state) {
+        // A transaction whose connection fails may have committed or not.
+        this.#isStateUncertain = true;
+        await this.#dependencies.store.saveChanges(this.controller.id, this.state, state);
+        this.#isStateUncertain = false;
+        this.state = state;
+        this.hasUnsavedHistory = true;
+    }
+
+    async #reloadState() {
+        const states = await this.#dependencies.store.loadStates([this.controller.id]);
+        this.state = { ...states.get(this.controller.id), history: this.state.history };
+        this.#isStateUncertain = false;
+    }
+
+    /** A command that is refused or held back here stays unconfirmed in its run, which retries it. */
+    #sendCommand({ bodyId, changes }) {
+        // A person's command that arrived during the save takes precedence.
+        if (this.#observer.commands.hasPendingCommand(bodyId)) {
+            return SUCCESS;
+        }
+        try {
+            const change = this.controller.prepareChange('body', bodyId, changes);
+            return this.controller.submitChange(change, { origin: SCHEDULE_ORIGIN }).outcome;
+        } catch (error) {
+            if (!(error instanceof AppError)) {
+                throw error;
+            }
+            return { result: 'failed', code: error.code };
+        }
+    }
+}
