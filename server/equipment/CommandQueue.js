@@ -36,7 +36,8 @@ export class CommandQueue {
         this.#abortController = abortController;
         this.#snapshot = snapshot;
         abortController.signal.addEventListener('abort', () => this.#close(), { once: true });
-        this.#schedulePoll(timing.pollIntervalMs);
+        // A random phase keeps controllers that connected together from polling together.
+        this.#schedulePoll(timing.pollIntervalMs * (0.5 + Math.random()));
     }
 
     get pendingCount() {

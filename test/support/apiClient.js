@@ -1,13 +1,23 @@
-/** `send` resolves to `{ status, body, headers }`. The verb methods resolve to the body, and throw unless it is a 2xx. */
+import { once } from 'node:events';
+import http from 'node:http';
+import { text as readText } from 'node:stream/consumers';
+
+/** `send` resolves to `{ status, body }`. The verb methods resolve to the body, and throw unless it is a 2xx. */
 export function createApiClient(serverUrl, token) {
     async function send(method, path, body) {
-        const response = await fetch(`${serverUrl}${path}`, {
-            method,
-            headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
-            body: JSON.stringify(body),
-        });
-        const text = await response.text();
-        return { status: response.status, headers: response.headers, body: text ? JSON.parse(text) : null };
+        const payload = JSON.stringify(body) ?? '';
+        const headers = {
+            'Content-Type': 'application/json',
+            'Content-Length': Buffer.byteLength(payload),
+            ...(token && { Authorization: `Bearer ${token}` }),
+        };
+        // node:http costs far less than fetch, whose overhead would be part of every benchmark figure.
+        const [response] = await once(
+            http.request(`${serverUrl}${path}`, { method, headers }).end(payload),
+            'response',
+        );
+        const text = await readText(response);
+        return { status: response.statusCode, body: text ? JSON.parse(text) : null };
     }
 
     async function sendExpectingSuccess(method, path, body) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dropDatabase, ensureDatabase } from '../../dev/databases.js';
+import { dropDatabase, ensureDatabase, runQuery } from '../../dev/databases.js';
 import { startStandIns } from '../../dev/standIns.js';
 import { startServer } from '../../server/startServer.js';
 import { getFastTimingByFamily } from './fastFamilies.js';
@@ -28,11 +28,15 @@ export async function startTestStack({
     handedIn,
     readingDelayMs = 0,
     sessionTiming,
+    initialSql = '',
+    initialTime = Date.now(),
 } = {}) {
     const databaseName = generateDatabaseName();
     const databaseUrl = await ensureDatabase(databaseName);
+    await runQuery(databaseName, initialSql);
     const { mail, store, push, ...standIns } = await startStandIns();
     const clock = createTestClock();
+    clock.setTime(initialTime);
     const timing = { readingDelayMs, byFamily: getFastTimingByFamily(sessionTiming), ...handedIn?.timing };
     const settings = { ...standIns.settings, databaseUrl, webDirectory, ...settingOverrides };
     const dependencies = { ...standIns.handedIn, clock, rateLimits: TEST_RATE_LIMITS, ...handedIn, timing };

@@ -165,7 +165,7 @@ function defineAutomationTests(connectPool) {
         await waitUntil(() => pool.model.isHeating('spa'));
         pool.model.setBody('spa', { waterTemp: 90 });
         await pool.waitForBody('spa', ({ heatRun }) => heatRun?.state === 'ready');
-        await pool.advanceClock(DAY_MS);
+        pool.advanceClock(DAY_MS);
         await pool.waitForBody('spa', ({ heatRun }) => heatRun === null);
         await waitUntil(() => pool.model.bodies.every(({ on }) => !on));
         assert.equal(pool.model.getBody('spa').heaterMode, 'off');
