@@ -17,3 +17,8 @@ select {
 option {
     background: #1e1e2c;
 }
+
+/* Gesture Handler disables touch scrolling inline. Only the drag handles need that. */
+#tile-order {
+    touch-action: pan-y !important;
+}

@@ -19,7 +19,7 @@ export default function Card({ accent, isFullHeight = false, style, contentStyle
                 {accent && (
                     <LinearGradient
                         {...GLOW_DIRECTION}
-                        colors={[applyOpacity(accent, 0.16), applyOpacity(accent, 0)]}
+                        colors={[applyOpacity(accent, 0.13), applyOpacity(accent, 0)]}
                         style={styles.glow}
                     />
                 )}

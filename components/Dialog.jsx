@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
-import { use, useEffect, useState } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { use, useEffect, useLayoutEffect, useState } from 'react';
+import { Animated, Easing, Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CloseIcon } from '../constants/icons';
@@ -31,6 +31,8 @@ export default function Dialog({ title, width = 520, hasHeader = true, onClose, 
     const blurTarget = use(BlurTargetContext);
     const [translateY] = useState(() => new Animated.Value(isSheet ? SLIDE_DISTANCE : 0));
     useBackKey(onClose, !isCovered);
+    // A keyboard that is already open would cover the dialog.
+    useLayoutEffect(() => Keyboard.dismiss(), []);
 
     useEffect(() => {
         if (isSheet) {
@@ -93,7 +95,7 @@ const styles = StyleSheet.create({
     scrim: { position: 'absolute', inset: 0, backgroundColor: COLORS.scrim, cursor: 'auto' },
     placement: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
     sheetPlacement: { justifyContent: 'flex-end' },
-    frame: { flexShrink: 1, gap: SPACING.md, borderColor: COLORS.border, backgroundColor: COLORS.dialog },
+    frame: { flexShrink: 1, gap: SPACING.lg, borderColor: COLORS.border, backgroundColor: COLORS.dialog },
     dialog: { marginBottom: SPACING.md, padding: SPACING.xl, borderRadius: RADII.card, borderWidth: 1 },
     sheet: {
         width: '100%',

@@ -15,12 +15,13 @@ export default function EmptyState({ icon, accent, title, message, children }) {
                     {message}
                 </Text>
             )}
-            {children}
+            {children && <View style={styles.action}>{children}</View>}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.lg },
+    action: { marginTop: SPACING.sm },
     text: { maxWidth: 400, textAlign: 'center' },
 });

@@ -2,12 +2,26 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 
-export default function Grid({ columnCount, gap = SPACING.sm, style, cellStyle, children }) {
+const listIndexes = (length) => Array.from({ length }, (_, index) => index);
+
+/** Equal columns. With `rowCount` the grid fills its parent in that many equal rows; otherwise rows fit their content. */
+export default function Grid({ columnCount, rowCount, gap = SPACING.sm, columnGap = gap, children, ...props }) {
+    const cells = Children.toArray(children);
+    const fillStyle = rowCount !== undefined && styles.fill;
+
+    function renderCell(index) {
+        return (
+            <View key={cells[index]?.key ?? index} style={styles.fill}>
+                {cells[index]}
+            </View>
+        );
+    }
+
     return (
-        <View style={[styles.grid, { margin: -gap / 2 }, style]}>
-            {Children.map(children, (child) => (
-                <View style={[{ width: `${Math.floor(10000 / columnCount) / 100}%`, padding: gap / 2 }, cellStyle]}>
-                    {child}
+        <View style={[{ gap }, fillStyle]} {...props}>
+            {listIndexes(rowCount ?? Math.ceil(cells.length / columnCount)).map((rowIndex) => (
+                <View key={rowIndex} style={[styles.row, { columnGap }, fillStyle]}>
+                    {listIndexes(columnCount).map((columnIndex) => renderCell(rowIndex * columnCount + columnIndex))}
                 </View>
             ))}
         </View>
@@ -15,5 +29,6 @@ export default function Grid({ columnCount, gap = SPACING.sm, style, cellStyle, 
 }
 
 const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start' },
+    row: { flexDirection: 'row' },
+    fill: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export default function ThemeDialog({ circuit, themes = circuit.colorThemes, sel
             onClose={onClose}
         >
             {isControllerWide && <Text tone="muted">{t('equipment.sharedThemeMessage')}</Text>}
-            <ScrollArea role="radiogroup" aria-label={t('equipment.themes')} contentStyle={styles.list}>
+            <ScrollArea role="radiogroup" aria-label={t('equipment.themes')}>
                 <Grid columnCount={hasWideWindow ? 3 : 2}>
                     {themes.map((theme) => (
                         <Touchable
@@ -37,7 +37,7 @@ export default function ThemeDialog({ circuit, themes = circuit.colorThemes, sel
                             onPress={() => selectTheme(theme)}
                             style={[styles.option, theme === selectedTheme && styles.selectedOption]}
                         >
-                            <ThemeSwatch theme={theme} isDimmed={theme === null} />
+                            <ThemeSwatch theme={theme} />
                             <Text variant="label" style={styles.name}>
                                 {theme ?? t('scenes.keepTheme')}
                             </Text>
@@ -50,7 +50,6 @@ export default function ThemeDialog({ circuit, themes = circuit.colorThemes, sel
 }
 
 const styles = StyleSheet.create({
-    list: { overflow: 'hidden' },
     option: {
         flexGrow: 1,
         minHeight: 56,

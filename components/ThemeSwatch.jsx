@@ -5,12 +5,12 @@ import { getThemeSwatch } from '../utils/themeSwatches';
 
 const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
-export default function ThemeSwatch({ theme, isDimmed }) {
+export default function ThemeSwatch({ theme }) {
     return (
         <LinearGradient
             {...DIAGONAL}
             colors={getThemeSwatch(theme)}
-            style={[styles.swatch, isDimmed && styles.dimmed]}
+            style={[styles.swatch, theme === null && styles.dimmed]}
         />
     );
 }

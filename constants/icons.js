@@ -37,6 +37,7 @@ export { default as MinusIcon } from 'lucide-react-native/icons/minus';
 export { default as MoonIcon } from 'lucide-react-native/icons/moon';
 export { default as OfflineIcon } from 'lucide-react-native/icons/wifi-off';
 export { default as OnlineIcon } from 'lucide-react-native/icons/wifi';
+export { default as PaletteIcon } from 'lucide-react-native/icons/palette';
 export { default as PartyIcon } from 'lucide-react-native/icons/party-popper';
 export { default as PersonIcon } from 'lucide-react-native/icons/user-round';
 export { default as PhoneIcon } from 'lucide-react-native/icons/smartphone';

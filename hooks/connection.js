@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -34,10 +35,12 @@ export function useLiveChannel() {
     const token = useSessionStore((session) => session.token);
     const isLinkedKiosk = useIsLinkedKiosk();
     const restartCount = useConnectionStore((connection) => connection.restartCount);
+    // Values restored from storage after the first snapshot could replace it.
+    const isRestoringCache = useIsRestoring();
     useRestartOnForeground();
 
     useEffect(() => {
-        if (!token) {
+        if (!token || isRestoringCache) {
             return undefined;
         }
         const { socket, close } = openLiveChannel(token);
@@ -53,5 +56,5 @@ export function useLiveChannel() {
             detachTabletLink?.();
             close();
         };
-    }, [token, isLinkedKiosk, sockets, restartCount]);
+    }, [token, isRestoringCache, isLinkedKiosk, sockets, restartCount]);
 }

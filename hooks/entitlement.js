@@ -53,7 +53,10 @@ export function useEntitlementMonitor() {
     useEntitlement();
     useEffect(() => subscribeToMinuteClock(updateEntitlementAge), []);
     useEffect(() => {
-        if (!isActive) {
+        if (isActive) {
+            // Requests made during a lapse were refused.
+            queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+        } else {
             lockPanel();
         }
     }, [isActive]);

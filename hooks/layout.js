@@ -5,16 +5,18 @@ import { SPACING, TAB_BAR_HEIGHT } from '../constants/theme';
 import { useFace } from './session';
 
 const MIN_WIDE_WIDTH = 840;
-const MIN_ROOMY_WIDTH = 1200;
-const MIN_TALL_HEIGHT = 700;
+const MIN_REGULAR_WIDTH = 1200;
+const MIN_REGULAR_HEIGHT = 700;
+const MIN_LARGE_HEIGHT = 960;
 
-/** `isWide` selects side-by-side layouts over a single column. `isShort` and `isDense` select smaller sizes. */
+/** `isWide` selects side-by-side layouts over a single column. The other flags select sizes and spacing. */
 export function useLayout() {
     const { width, height } = useWindowDimensions();
     const hasWideWindow = width >= MIN_WIDE_WIDTH;
     const isWide = useFace() === 'kiosk' && hasWideWindow;
-    const isShort = height < MIN_TALL_HEIGHT;
-    return { width, height, hasWideWindow, isWide, isShort, isDense: isShort || width < MIN_ROOMY_WIDTH };
+    const isShort = height < MIN_REGULAR_HEIGHT;
+    const isDense = isShort || width < MIN_REGULAR_WIDTH;
+    return { width, height, hasWideWindow, isWide, isShort, isDense, isLarge: !isDense && height >= MIN_LARGE_HEIGHT };
 }
 
 /** Returns the padding that keeps the end of a scrolling page clear of the home indicator and the phone's tab bar. */

@@ -87,6 +87,7 @@ export function openLiveChannel(token) {
     socket.on('connect_error', (error) =>
         error.message === 'unauthorized' ? handleEndedToken(token) : handleConnectionLoss(),
     );
+    socket.on('refused', ({ code }) => code === 'unauthorized' && handleEndedToken(token));
     socket.on('status', applySnapshot);
     socket.on('status:patch', applyPatch);
     socket.on('command', handleCommandEvent);

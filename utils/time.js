@@ -36,7 +36,7 @@ function formatDay(instant, offsetMinutes) {
 
 /** Formats `instant` as `17:05`, `Sat 17:05` or `3 Jun 17:05`, by default in this device's time zone. */
 export function formatDayAndTime(instant, offsetMinutes) {
-    return `${formatDay(instant, offsetMinutes)} ${getWallTime(instant, offsetMinutes).format(TIME_FORMAT)}`.trim();
+    return `${formatDay(instant, offsetMinutes)}\u00a0${getWallTime(instant, offsetMinutes).format(TIME_FORMAT)}`.trim();
 }
 
 export function formatPoolDay(isoTime) {

@@ -35,7 +35,7 @@ export default function HistoryChart({ plot: { rows, readingKeys, domain, offset
         const hasNeighbour = [rows[dataIndex - 1], rows[dataIndex + 1]].some((row) =>
             Number.isFinite(row?.[seriesKey]),
         );
-        return hasNeighbour ? null : <Circle cx={x} cy={y} r={3} fill={color} />;
+        return hasNeighbour || seriesKey === HEATING_SERIES.yKey ? null : <Circle cx={x} cy={y} r={3} fill={color} />;
     }
 
     return (

@@ -22,14 +22,18 @@ import Text from '../Text';
 import Toggle from '../Toggle';
 import WaterTemperature from '../WaterTemperature';
 
-function getCardMetrics({ height, isWide, isShort, isDense }) {
+function getCardMetrics({ height, isWide, isShort, isDense, isLarge }) {
     if (!isWide) {
         return { fontSize: 52, contentStyle: null };
     }
     if (isShort) {
         return { fontSize: 52, contentStyle: styles.shortContent };
     }
-    return { fontSize: isDense ? 64 : 88, contentStyle: { minHeight: height * 0.35, justifyContent: 'space-between' } };
+    const contentStyle = { minHeight: height * 0.35, justifyContent: 'space-between' };
+    if (isLarge) {
+        return { fontSize: 120, contentStyle };
+    }
+    return { fontSize: isDense ? 64 : 88, contentStyle };
 }
 
 function BodyCard({ reportedBody, controllerUnit, isLive, canControl }) {

@@ -1,3 +1,4 @@
+import { useLayout } from '../../hooks/layout';
 import { useStatus } from '../../hooks/status';
 import Grid from '../Grid';
 import CircuitTile from './CircuitTile';
@@ -5,6 +6,7 @@ import Panel from './Panel';
 
 export default function CircuitPanel({ circuits, columnCount, ...panelProps }) {
     const { isLive, canControl } = useStatus();
+    const { isLarge } = useLayout();
     return (
         circuits.length > 0 && (
             <Panel {...panelProps}>
@@ -15,6 +17,7 @@ export default function CircuitPanel({ circuits, columnCount, ...panelProps }) {
                             reportedCircuit={circuit}
                             isLive={isLive}
                             canControl={canControl}
+                            isLarge={isLarge}
                         />
                     ))}
                 </Grid>

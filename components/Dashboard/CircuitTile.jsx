@@ -8,12 +8,12 @@ import ItemSummary from '../ItemSummary';
 import Touchable from '../Touchable';
 import ThemeButton from './ThemeButton';
 
-function CircuitTile({ reportedCircuit, isLive, canControl }) {
+function CircuitTile({ reportedCircuit, isLive, canControl, isLarge }) {
     const circuit = useOptimisticTarget(reportedCircuit);
     const { icon, accent } = getCircuitAppearance(circuit);
     const activeAccent = isLive && circuit.on ? accent : null;
     return (
-        <View style={[styles.tile, getTintStyle(activeAccent)]}>
+        <View style={[styles.tile, isLarge && styles.largeTile, getTintStyle(activeAccent)]}>
             <Touchable
                 role="switch"
                 aria-label={circuit.name}
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
         borderColor: 'transparent',
         backgroundColor: COLORS.card,
     },
+    largeTile: { minHeight: 96 },
     switch: {
         flex: 1,
         minHeight: 62,

@@ -18,9 +18,7 @@ export default function Panel({ icon, title, flex, children }) {
     }
     return (
         <Section icon={icon} title={title} isFullHeight style={{ flex }} contentStyle={isDense && styles.denseContent}>
-            <ScrollArea gap={SPACING.sm} contentStyle={styles.scrollContent}>
-                {children}
-            </ScrollArea>
+            <ScrollArea gap={SPACING.sm}>{children}</ScrollArea>
         </Section>
     );
 }
@@ -28,5 +26,4 @@ export default function Panel({ icon, title, flex, children }) {
 const styles = StyleSheet.create({
     pagePart: { gap: SPACING.md, marginTop: SPACING.sm },
     denseContent: { padding: SPACING.md, gap: SPACING.sm },
-    scrollContent: { overflow: 'hidden' },
 });

@@ -60,7 +60,7 @@ export default function ScenePanel() {
 
 const styles = StyleSheet.create({
     row: { flexGrow: 1 },
-    rowTile: { width: 196, maxWidth: 280 },
+    rowTile: { minWidth: 180, maxWidth: 360, paddingRight: SPACING.lg },
     denseContent: { padding: SPACING.md, gap: SPACING.sm },
     singleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -28,7 +28,7 @@ function SceneTile({ scene, canControl, style }) {
                     <RunIndicator state={run.state} color={accent} />
                 )}
             </View>
-            <Text variant="label" tone={canControl ? 'default' : 'muted'} numberOfLines={2} style={styles.name}>
+            <Text variant="label" tone={canControl ? 'default' : 'muted'} numberOfLines={3} style={styles.name}>
                 {scene.name}
             </Text>
         </Touchable>
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
         backgroundColor: COLORS.card,
     },
     icon: { width: 40, alignItems: 'center' },
-    name: { flex: 1 },
+    name: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

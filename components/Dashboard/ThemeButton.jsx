@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADII } from '../../constants/theme';
+import { PaletteIcon } from '../../constants/icons';
+import { COLORS, RADII } from '../../constants/theme';
 import { sendCommand } from '../../hooks/commands';
 import { t } from '../../locales';
 import ThemeDialog from '../ThemeDialog';
@@ -17,7 +18,11 @@ export default function ThemeButton({ circuit, disabled }) {
                 onPress={() => setIsDialogOpen(true)}
                 style={styles.button}
             >
-                <ThemeSwatch theme={circuit.colorTheme} isDimmed={disabled || !circuit.on} />
+                {circuit.on && circuit.colorTheme && !disabled ? (
+                    <ThemeSwatch theme={circuit.colorTheme} />
+                ) : (
+                    <PaletteIcon size={22} color={COLORS.textMuted} strokeWidth={1.8} />
+                )}
             </Touchable>
             {isDialogOpen && (
                 <ThemeDialog

@@ -14,6 +14,7 @@ export default function DraggableTileList({ tiles, onReorder }) {
     return (
         <GestureHandlerRootView>
             <ReorderableList
+                id="tile-order"
                 data={tiles}
                 keyExtractor={(tile) => tile.id}
                 initialNumToRender={tiles.length}

@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import Chip from '../Chip';
 import Grid from '../Grid';
 
@@ -9,22 +8,16 @@ export default function ChipGroup({ label, options, values, columnCount, onChang
     }
 
     return (
-        <View role="group" aria-label={label} style={styles.group}>
-            <Grid columnCount={columnCount}>
-                {options.map((option) => (
-                    <Chip
-                        key={option.value}
-                        role="checkbox"
-                        label={option.label}
-                        isSelected={values.includes(option.value)}
-                        onPress={() => toggleValue(option.value)}
-                    />
-                ))}
-            </Grid>
-        </View>
+        <Grid role="group" aria-label={label} columnCount={columnCount}>
+            {options.map((option) => (
+                <Chip
+                    key={option.value}
+                    role="checkbox"
+                    label={option.label}
+                    isSelected={values.includes(option.value)}
+                    onPress={() => toggleValue(option.value)}
+                />
+            ))}
+        </Grid>
     );
 }
-
-const styles = StyleSheet.create({
-    group: { overflow: 'hidden' },
-});

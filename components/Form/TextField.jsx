@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
         fontFamily: FONTS.regular,
         fontSize: 17,
     },
-    inlineInput: { width: CONTROL_WIDTH, textAlign: 'center', fontFamily: FONTS.medium, fontSize: 19 },
+    inlineInput: { width: CONTROL_WIDTH, textAlign: 'center', fontFamily: FONTS.medium },
     secretInput: { paddingRight: MIN_TARGET_SIZE + SPACING.sm },
     invalidInput: { borderColor: COLORS.error },
     revealButton: { position: 'absolute', top: 2, right: SPACING.xs },

@@ -34,6 +34,7 @@ export default function LockTile({
                 <RunIndicator state={runState} color={tile.accent} />
             </View>
             <View style={styles.text}>
+                {children && <View style={styles.progress}>{children}</View>}
                 <Text
                     variant="subheading"
                     tone={disabled ? 'muted' : 'default'}
@@ -45,7 +46,6 @@ export default function LockTile({
                 <Text variant="caption" tone="muted" numberOfLines={2}>
                     {subtitle}
                 </Text>
-                {children}
             </View>
         </Touchable>
     );
@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
     },
     denseTile: { padding: SPACING.md },
     header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-    text: { gap: 3 },
+    text: { gap: 2 },
+    progress: { marginBottom: SPACING.sm },
     name: { fontSize: 19, lineHeight: 24 },
     denseName: { lineHeight: 20 },
 });

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { StarIcon } from '../../constants/icons';
 import { SPACING } from '../../constants/theme';
 import { useFavourites } from '../../hooks/favourites';
@@ -15,7 +14,6 @@ import HeatLockTile from './HeatLockTile';
 import SceneLockTile from './SceneLockTile';
 
 const TILE_COMPONENTS = { scene: SceneLockTile, heatSchedule: HeatLockTile, circuit: CircuitLockTile };
-// The first shape that holds all the tiles is used.
 const GRID_SHAPES = [
     { columnCount: 2, rowCount: 2 },
     { columnCount: 2, rowCount: 3 },
@@ -23,9 +21,8 @@ const GRID_SHAPES = [
     { columnCount: 4, rowCount: 3 },
 ];
 
-function getFillingGridProps(tileCount) {
-    const { columnCount, rowCount } = GRID_SHAPES.find((shape) => shape.columnCount * shape.rowCount >= tileCount);
-    return { columnCount, style: styles.fill, cellStyle: { height: `${100 / rowCount}%` } };
+function findGridShape(tileCount) {
+    return GRID_SHAPES.find(({ columnCount, rowCount }) => columnCount * rowCount >= tileCount);
 }
 
 export default function TileGrid() {
@@ -40,7 +37,7 @@ export default function TileGrid() {
         }
         const tiles = resolveTiles(favourites, status, displayUnit);
         return (
-            <Grid gap={SPACING.md} {...(isWide ? getFillingGridProps(tiles.length) : { columnCount: 2 })}>
+            <Grid gap={SPACING.md} {...(isWide ? findGridShape(tiles.length) : { columnCount: 2 })}>
                 {tiles.map((tile) => {
                     const TileComponent = TILE_COMPONENTS[tile.type];
                     return <TileComponent key={tile.id} tile={tile} canControl={status.canControl} />;
@@ -51,7 +48,3 @@ export default function TileGrid() {
 
     return <QueryState query={favouritesQuery}>{renderTiles}</QueryState>;
 }
-
-const styles = StyleSheet.create({
-    fill: { flex: 1 },
-});

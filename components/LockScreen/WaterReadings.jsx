@@ -24,7 +24,7 @@ export default function WaterReadings() {
                 role="region"
                 aria-label={getBodyName(body.kind)}
                 accent={activeAccent}
-                contentStyle={[styles.card, !isDense && styles.roomyCard]}
+                contentStyle={[styles.card, !isDense && styles.regularCard]}
             >
                 <IconDisc icon={icon} accent={activeAccent} size={isDense ? 44 : 52} />
                 <View style={styles.text}>
@@ -48,6 +48,6 @@ export default function WaterReadings() {
 const styles = StyleSheet.create({
     readings: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
     card: { flexDirection: 'row', alignItems: 'center' },
-    roomyCard: { padding: 20 },
+    regularCard: { padding: 20 },
     text: { flex: 1 },
 });

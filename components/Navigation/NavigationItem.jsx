@@ -12,7 +12,7 @@ export default function NavigationItem({ icon: Icon, label, isActive = false, st
             style={[styles.item, style]}
         >
             <Icon size={24} color={isActive ? COLORS.text : COLORS.textMuted} strokeWidth={1.8} />
-            <Text variant="small" tone={isActive ? 'default' : 'muted'} numberOfLines={1}>
+            <Text variant="small" tone={isActive ? 'default' : 'muted'} numberOfLines={1} adjustsFontSizeToFit>
                 {label}
             </Text>
         </Touchable>

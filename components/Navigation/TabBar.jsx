@@ -1,9 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { AccountIcon, FlameIcon, GuestsIcon, HomeIcon, SceneIcon } from '../../constants/icons';
 import { applyOpacity, COLORS, RADII, SPACING, TAB_BAR_HEIGHT } from '../../constants/theme';
 import { t } from '../../locales';
 import NavigationItem from './NavigationItem';
 
+const FADE_COLORS = ['transparent', COLORS.backdrop.at(-1)];
+const FADE_LOCATIONS = [0, 0.7];
 const TABS = [
     { routeName: 'index', name: 'home', icon: HomeIcon },
     { routeName: 'scenes', name: 'scenes', icon: SceneIcon },
@@ -15,7 +18,11 @@ const TABS = [
 export default function TabBar({ state, navigation, insets }) {
     const activeRouteName = state.routes[state.index].name;
     return (
-        <View style={[styles.placement, { bottom: Math.max(insets.bottom, SPACING.md) }]}>
+        <LinearGradient
+            colors={FADE_COLORS}
+            locations={FADE_LOCATIONS}
+            style={[styles.placement, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+        >
             <View role="navigation" style={styles.bar}>
                 {TABS.map(({ routeName, name, icon }) => (
                     <NavigationItem
@@ -28,15 +35,17 @@ export default function TabBar({ state, navigation, insets }) {
                     />
                 ))}
             </View>
-        </View>
+        </LinearGradient>
     );
 }
 
 const styles = StyleSheet.create({
     placement: {
         position: 'absolute',
-        left: SPACING.md,
-        right: SPACING.md,
+        left: 0,
+        right: 0,
+        bottom: 0,
+        padding: SPACING.md,
         alignItems: 'center',
         pointerEvents: 'box-none',
     },

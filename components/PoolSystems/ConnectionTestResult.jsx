@@ -1,4 +1,4 @@
-import { ErrorIcon, SuccessIcon, TabletIcon } from '../../constants/icons';
+import { ControllerIcon, ErrorIcon, SuccessIcon, TabletIcon } from '../../constants/icons';
 import { COLORS } from '../../constants/theme';
 import { t } from '../../locales';
 import { getBodyName } from '../../utils/equipmentText';
@@ -6,7 +6,20 @@ import { canSaveAfterTest } from '../../utils/systemForm';
 import { joinParts } from '../../utils/text';
 import Banner from '../Banner';
 
-export default function ConnectionTestResult({ result }) {
+export default function ConnectionTestResult({ result, isTesting }) {
+    if (isTesting) {
+        return (
+            <Banner
+                icon={ControllerIcon}
+                accent={COLORS.water}
+                title={t('connection.titles.connecting')}
+                detail={t('systems.testDuration')}
+            />
+        );
+    }
+    if (!result) {
+        return null;
+    }
     if (result.reachable) {
         const bodyNames = result.bodies.map(({ kind }) => getBodyName(kind));
         const detail = joinParts(

@@ -52,7 +52,7 @@ export default function SystemForm({ family, controller, onSaved, onClose }) {
         <FormFrame
             form={form}
             submitLabel={t(canSave ? 'common.save' : 'systems.test')}
-            summary={testResult && <ConnectionTestResult result={testResult} />}
+            summary={<ConnectionTestResult result={testResult} isTesting={form.formState.isSubmitting && !canSave} />}
             extraAction={
                 controller && (
                     <ConfirmButton

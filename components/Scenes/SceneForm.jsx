@@ -37,6 +37,7 @@ export default function SceneForm({ scene, onClose }) {
         },
     });
     const { value: entries, onChange: setEntries } = useController({ control: form.control, name: 'items' }).field;
+    const capturedHint = t(status.isLive ? 'scenes.capturedHint' : 'scenes.lastKnownHint');
 
     return (
         <FormFrame
@@ -58,7 +59,7 @@ export default function SceneForm({ scene, onClose }) {
             <ToggleField name="showOnLock" label={t('favourites.showOnLock')} />
             <SectionTitle title={t('scenes.itemsTitle')} />
             <Text variant="caption" tone="muted">
-                {t(scene ? 'scenes.itemsHint' : 'scenes.capturedHint')}
+                {scene ? t('scenes.itemsHint') : capturedHint}
             </Text>
             {Object.values(entries).map((entry) => (
                 <SceneItemRow

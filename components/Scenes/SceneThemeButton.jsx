@@ -13,7 +13,7 @@ export default function SceneThemeButton({ circuit, theme, onChange }) {
     return (
         <>
             <Touchable onPress={() => setIsDialogOpen(true)} style={styles.button}>
-                <ThemeSwatch theme={theme} isDimmed={theme === null} />
+                <ThemeSwatch theme={theme} />
                 <Text style={styles.name}>{theme ?? t('scenes.keepTheme')}</Text>
                 <ChevronRightIcon size={20} color={COLORS.textMuted} />
             </Touchable>

@@ -1,8 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { CONTROL_WIDTH } from '../../constants/theme';
+import { CONTROL_WIDTH, SPACING } from '../../constants/theme';
 import { useParsedForm } from '../../hooks/form';
 import { deleteHeatSchedule, saveHeatSchedule, useHeatEstimate } from '../../hooks/heatSchedules';
+import { useLayout } from '../../hooks/layout';
 import { useStatus } from '../../hooks/status';
 import { t } from '../../locales';
 import { getBodyName } from '../../utils/equipmentText';
@@ -22,6 +23,7 @@ import FieldRow from '../Form/FieldRow';
 import FormFrame from '../Form/FormFrame';
 import TextField from '../Form/TextField';
 import ToggleField from '../Form/ToggleField';
+import Grid from '../Grid';
 import SegmentedControl from '../SegmentedControl';
 import SetpointStepper from '../SetpointStepper';
 import Stepper from '../Stepper';
@@ -29,6 +31,7 @@ import DaysField from './DaysField';
 import HeatEstimate from './HeatEstimate';
 
 export default function ScheduleForm({ schedule, onClose }) {
+    const { isWide } = useLayout();
     const { controller, allBodies } = useStatus();
     const bodies = allBodies.filter((body) => body.id === schedule?.bodyId || (hasHeater(body) && !body.missing));
     const form = useParsedForm({
@@ -98,8 +101,10 @@ export default function ScheduleForm({ schedule, onClose }) {
                     }
                 />
             </FieldRow>
-            <ToggleField name="enabled" label={t('heat.enabled')} />
-            <ToggleField name="showOnLock" label={t('favourites.showOnLock')} />
+            <Grid columnCount={isWide ? 2 : 1} columnGap={SPACING.xxl}>
+                <ToggleField name="enabled" label={t('heat.enabled')} />
+                <ToggleField name="showOnLock" label={t('favourites.showOnLock')} />
+            </Grid>
         </FormFrame>
     );
 }

@@ -18,6 +18,7 @@ export const scenes = {
     partialFailure: { one: '1 item failed: %{names}', other: '%{failedCount} of %{count} items failed: %{names}' },
     itemsTitle: 'What this scene sets',
     capturedHint: 'Taken from your pool just now. Untick anything that the scene should leave alone.',
+    lastKnownHint: 'Taken from your pool’s last known state. Untick anything that the scene should leave alone.',
     itemsHint: 'Ticked items are set in this order.',
     recapture: 'Update from current setup',
     include: 'Include %{name}',

@@ -53,6 +53,7 @@ export const systems = {
     keyFrames: { remote: 'Wired remote', local: 'Main keypad', wireless: 'Wireless remote' },
     keyFrameHint: 'Change this only if the controller ignores commands.',
     test: 'Test connection',
+    testDuration: 'An older controller can take over a minute.',
     found: 'Found your pool system',
     notFound: 'Could not connect',
     circuitCount: { one: '1 light or feature', other: '%{count} lights and features' },

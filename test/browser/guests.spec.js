@@ -1,0 +1,46 @@
+import {
+    attemptUnlock,
+    fillFields,
+    getButton,
+    getToast,
+    openScreen,
+    pressAndConfirm,
+    pressButton,
+    readIssuedPin,
+} from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+import { createGuest } from './support/records.js';
+
+test('a regenerated PIN can be copied and unlocks the panel', async ({ household, phone }) => {
+    await createGuest(household);
+    await phone.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await openScreen(phone, 'Guests');
+    await pressButton(phone, /^Maya/);
+    await pressAndConfirm(phone, 'New PIN');
+    await pressButton(phone, 'Copy');
+    await expect(getToast(phone)).toHaveText('PIN copied.');
+    const pin = await readIssuedPin(phone);
+    expect(await phone.evaluate(() => navigator.clipboard.readText())).toBe(pin);
+    expect(await household.kiosk.api.post('/kiosk/pin', { pin })).toMatchObject({ guestName: 'Maya' });
+});
+
+test('a last day before the first day is refused', async ({ phone }) => {
+    await openScreen(phone, 'Guests');
+    await pressButton(phone, 'Create one');
+    await fillFields(phone, { Name: 'Maya', 'First day (optional)': '2099/6/5', 'Last day (optional)': '20990604' });
+    await pressButton(phone, 'Save');
+    await expect(phone.getByRole('alert')).toHaveText('The last day cannot be before the first day.');
+});
+
+test('a PIN does not work before its first day', async ({ household, panel }) => {
+    const { pin } = await createGuest(household);
+    await openScreen(panel, 'Guests');
+    await pressButton(panel, /^Maya/);
+    await fillFields(panel, { 'First day (optional)': '2099-06-05' });
+    await pressButton(panel, 'Save');
+    await expect(getButton(panel, 'Save')).toBeHidden();
+    await expect(getButton(panel, /^Maya/)).toContainText('Starts 5 Jun 2099');
+    await openScreen(panel, 'Lock');
+    await attemptUnlock(panel, pin);
+    await expect(panel.getByRole('dialog')).toContainText('Access code not valid yet.');
+});
