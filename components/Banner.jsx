@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, getTintStyle, RADII, SPACING } from '../constants/theme';
+import { useAnnouncement } from '../hooks/announcement';
 import Text from './Text';
 
 /** Without `accent` the banner is solid red. `children` sit at the trailing edge. */
 export default function Banner({ icon: Icon, accent, title, detail, children }) {
+    useAnnouncement(title);
     return (
         <View role="alert" style={[styles.banner, getTintStyle(accent)]}>
             <Icon size={20} color={accent ?? COLORS.text} />

@@ -5,7 +5,7 @@ import { addHapticTick } from '../utils/haptics';
 
 const VARIANTS = {
     primary: { mode: 'contained', buttonColor: COLORS.selection, textColor: COLORS.text },
-    secondary: { mode: 'contained', buttonColor: COLORS.controlStrong, textColor: COLORS.text },
+    secondary: { mode: 'contained', buttonColor: COLORS.button, textColor: COLORS.text },
     danger: { mode: 'contained', buttonColor: COLORS.errorFill, textColor: COLORS.text },
     link: { mode: 'text', textColor: COLORS.scene },
     quiet: { mode: 'text', textColor: COLORS.textMuted },

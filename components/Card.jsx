@@ -11,11 +11,11 @@ export default function Card({ accent, isFullHeight = false, style, contentStyle
     return (
         <PaperCard
             mode="contained"
-            style={[styles.card, { borderColor }, isFullHeight && styles.fullHeight, style]}
+            style={[styles.card, isFullHeight && styles.fullHeight, style]}
             contentStyle={isFullHeight && styles.fill}
             {...props}
         >
-            <View style={[styles.content, isFullHeight && styles.fill, contentStyle]}>
+            <View style={[styles.content, { borderColor }, isFullHeight && styles.fill, contentStyle]}>
                 {accent && (
                     <LinearGradient
                         {...GLOW_DIRECTION}
@@ -30,9 +30,16 @@ export default function Card({ accent, isFullHeight = false, style, contentStyle
 }
 
 const styles = StyleSheet.create({
-    card: { borderRadius: RADII.card, borderWidth: 1 },
+    // On iOS, Paper paints a card's own background twice, which doubles a translucent colour.
+    card: { borderRadius: RADII.card, backgroundColor: 'transparent' },
     fullHeight: { flex: 1, height: '100%' },
     fill: { flex: 1 },
-    content: { padding: SPACING.lg, gap: SPACING.md },
+    content: {
+        padding: SPACING.lg,
+        gap: SPACING.md,
+        borderRadius: RADII.card,
+        borderWidth: 1,
+        backgroundColor: COLORS.card,
+    },
     glow: { position: 'absolute', inset: 0, borderRadius: RADII.card - 1 },
 });

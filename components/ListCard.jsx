@@ -10,8 +10,7 @@ export default function ListCard({ isSelected, onPress, control, footer, ...summ
         <Card
             role="group"
             aria-label={summaryProps.title}
-            style={isSelected && styles.selected}
-            contentStyle={styles.content}
+            contentStyle={[styles.content, isSelected && styles.selected]}
         >
             <View style={styles.row}>
                 <Touchable onPress={onPress} style={styles.summary}>

@@ -6,6 +6,7 @@ export default function ProgressBar({ progress, isLive }) {
     const percent = Math.round(progress * 100);
     return (
         <View
+            accessible
             role="progressbar"
             aria-label={t('heat.progress')}
             aria-valuemin={0}

@@ -9,7 +9,7 @@ export default function RunIndicator({ state, color }) {
     }
     return (
         state === 'done' && (
-            <View role="img" aria-label={t('common.done')}>
+            <View accessible role="img" aria-label={t('common.done')}>
                 <SuccessIcon size={26} color={COLORS.success} />
             </View>
         )

@@ -1,19 +1,29 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MinusIcon, PlusIcon } from '../constants/icons';
 import { COLORS, RADII, SPACING } from '../constants/theme';
+import { useAnnouncement } from '../hooks/announcement';
 import { t } from '../locales';
 import IconButton from './IconButton';
 import Text from './Text';
 
 /** `onStep` receives -1 or 1. */
 export default function Stepper({ label, text, disabled, onStep }) {
+    const [hasStepped, setHasStepped] = useState(false);
+    useAnnouncement(hasStepped && text);
+
+    function handleStep(direction) {
+        setHasStepped(true);
+        onStep(direction);
+    }
+
     return (
         <View role="group" aria-label={label} style={styles.stepper}>
             <IconButton
                 icon={MinusIcon}
                 label={t('common.decrease', { label })}
                 disabled={disabled}
-                onPress={() => onStep(-1)}
+                onPress={() => handleStep(-1)}
             />
             <Text
                 variant={text.length > 5 ? 'subheading' : 'value'}
@@ -27,7 +37,7 @@ export default function Stepper({ label, text, disabled, onStep }) {
                 icon={PlusIcon}
                 label={t('common.increase', { label })}
                 disabled={disabled}
-                onPress={() => onStep(1)}
+                onPress={() => handleStep(1)}
             />
         </View>
     );

@@ -9,7 +9,6 @@ export const PAPER_THEME = {
         ...MD3DarkTheme.colors,
         primary: COLORS.selection,
         onPrimary: COLORS.text,
-        surfaceVariant: COLORS.card,
         surfaceDisabled: COLORS.card,
         inverseSurface: COLORS.toast,
         inverseOnSurface: COLORS.text,

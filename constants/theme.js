@@ -10,6 +10,7 @@ export const COLORS = {
     border: 'rgba(255, 255, 255, 0.08)',
     dialog: '#1E1E2C',
     navigation: '#101018',
+    button: '#333342',
     toast: '#34344a',
     scrim: 'rgba(0, 0, 0, 0.5)',
     nightScrim: 'rgba(0, 0, 0, 0.75)',

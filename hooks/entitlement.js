@@ -4,7 +4,7 @@ import { AppError } from '../common/AppError';
 import { HOUR_MS, MINUTE_MS } from '../common/durations';
 import { api } from '../services/apiClient';
 import { recordEntitlementCheck, selectEntitlementState, updateEntitlementAge } from '../services/entitlementGrace';
-import { queryClient } from '../services/queryClient';
+import { queryClient, refreshResource } from '../services/queryClient';
 import { useSessionStore } from '../services/sessionStore';
 import { subscribeToMinuteClock } from './clock';
 import { lockPanel } from './pinSession';
@@ -47,19 +47,25 @@ export function useEntitlementState() {
     return useSessionStore(selectEntitlementState);
 }
 
+function handleEntitlementState(entitlementState) {
+    if (entitlementState === 'active') {
+        // Requests made during a lapse were refused.
+        queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+        return;
+    }
+    lockPanel();
+    if (entitlementState === 'unconfirmed') {
+        // A clock correction can end the grace period while the server is reachable.
+        refreshResource('entitlement');
+    }
+}
+
 /** Keeps the stored entitlement current, and ends an open PIN session when it lapses. Mounted once. */
 export function useEntitlementMonitor() {
-    const isActive = useEntitlementState() === 'active';
+    const entitlementState = useEntitlementState();
     useEntitlement();
     useEffect(() => subscribeToMinuteClock(updateEntitlementAge), []);
-    useEffect(() => {
-        if (isActive) {
-            // Requests made during a lapse were refused.
-            queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
-        } else {
-            lockPanel();
-        }
-    }, [isActive]);
+    useEffect(() => handleEntitlementState(entitlementState), [entitlementState]);
 }
 
 async function applyEntitlement(entitlement, inactiveErrorCode) {

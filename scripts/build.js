@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { exportBundles } from './exportBundles.js';
 
+const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const COMPRESSIBLE_FILE_PATTERN = /\.(js|css|html|json|ico)$/;
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
@@ -20,20 +21,31 @@ async function compressDirectory(directory) {
     await Promise.all(compressibleNames.map((fileName) => writeCompressedCopies(path.join(directory, fileName))));
 }
 
-const projectDirectory = path.resolve(import.meta.dirname, '..');
-const webDirectory = path.join(projectDirectory, 'dist/web');
+async function buildWeb() {
+    const outputDirectory = path.join(PROJECT_DIRECTORY, 'dist/web');
+    exportBundles({ projectDirectory: PROJECT_DIRECTORY, outputDirectory, platforms: ['web'] });
+    await compressDirectory(outputDirectory);
+}
 
-exportBundles({ projectDirectory, outputDirectory: webDirectory, platforms: ['web'] });
-await compressDirectory(webDirectory);
+function buildNative() {
+    exportBundles({
+        projectDirectory: PROJECT_DIRECTORY,
+        outputDirectory: path.join(PROJECT_DIRECTORY, 'dist/native'),
+        platforms: ['android', 'ios'],
+        // The Hermes compiler's Linux binary is x86-64 only.
+        flags: process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [],
+    });
+    if (!process.env.LANAI_API_URL) {
+        console.warn('LANAI_API_URL is not set, so the native bundles have no server address.');
+    }
+}
 
-exportBundles({
-    projectDirectory,
-    outputDirectory: path.join(projectDirectory, 'dist/native'),
-    platforms: ['android', 'ios'],
-    // The Hermes compiler's Linux binary is x86-64 only.
-    flags: process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [],
-});
-
-if (!process.env.LANAI_API_URL) {
-    console.warn('LANAI_API_URL is not set: the web build uses its own origin, and the native bundles have no server.');
+const [target = 'all'] = process.argv.slice(2);
+if (!['all', 'web'].includes(target)) {
+    console.error('Usage: npm run build [-- web]');
+    process.exit(2);
+}
+await buildWeb();
+if (target === 'all') {
+    buildNative();
 }

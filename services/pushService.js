@@ -2,6 +2,12 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { t } from '../locales';
 
+/** Asks only if needed, because on Android every request pauses the app, which restarts the live channel. */
+async function ensurePermission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    return granted || (canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
+}
+
 /**
  * Creates the PushService. `register()` resolves to the device's own `{ token, platform }`, or null without
  * permission. `onMessage(listener)` passes foreground messages as `{ title, message }` and returns an unsubscribe.
@@ -16,8 +22,7 @@ export function createPushService() {
                     importance: Notifications.AndroidImportance.HIGH,
                 });
             }
-            const { granted } = await Notifications.requestPermissionsAsync();
-            if (!granted) {
+            if (!(await ensurePermission())) {
                 return null;
             }
             const { data, type } = await Notifications.getDevicePushTokenAsync();

@@ -1,6 +1,7 @@
 import { FlameIcon, GuestsIcon, TabletIcon } from '../../constants/icons';
 import { COLORS } from '../../constants/theme';
 import { useEntitlement, useEntitlementState } from '../../hooks/entitlement';
+import { useBackKey } from '../../hooks/hardwareKeys';
 import { useOwnerApproval } from '../../hooks/ownerApproval';
 import { useAction } from '../../hooks/resource';
 import { signOutAccount, signOutKiosk, useIsLinkedKiosk } from '../../hooks/session';
@@ -27,6 +28,8 @@ export default function SubscriptionGate() {
     const signOut = useAction(() => (isLinkedKiosk ? runAsOwner(signOutKiosk) : signOutAccount()));
     const isChecking = entitlementState === 'unknown';
     const isUnconfirmed = entitlementState === 'unconfirmed';
+    // Leaving the app with Android's back button would end the tablet link.
+    useBackKey(() => {}, isLinkedKiosk);
 
     const renderPlan = () => (
         <>

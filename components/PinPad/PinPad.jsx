@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PIN_LENGTH } from '../../common/limits';
 import { ArrowRightIcon, BackspaceIcon } from '../../constants/icons';
 import { COLORS, DISABLED_OPACITY, FONTS, RADII, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/announcement';
 import { useKeyDown } from '../../hooks/hardwareKeys';
 import { useLayout } from '../../hooks/layout';
 import { t } from '../../locales';
@@ -20,6 +21,7 @@ export default function PinPad({ title, hint, lockoutMessage, onSubmit }) {
     const [isSubmitting, setIsSubmitting] = useState(false);
     const isDisabled = isSubmitting || Boolean(lockoutMessage);
     const canSubmit = !isDisabled && pin.length >= PIN_LENGTH.min;
+    useAnnouncement(lockoutMessage ? t('errors.pin_locked') : errorMessage);
 
     function appendDigit(digit) {
         setErrorMessage(null);

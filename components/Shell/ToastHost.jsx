@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { ErrorIcon, InfoIcon, SuccessIcon } from '../../constants/icons';
 import { COLORS, RADII, SPACING, TAB_BAR_HEIGHT } from '../../constants/theme';
 import { usePushAlerts } from '../../hooks/alerts';
+import { useAnnouncement } from '../../hooks/announcement';
 import { dismissToast, useToast } from '../../hooks/feedback';
 import { useIsSignedInPhone } from '../../hooks/session';
 import Text from '../Text';
@@ -18,13 +18,7 @@ export default function ToastHost() {
     const toast = useToast();
     const isAboveTabBar = useIsSignedInPhone();
     usePushAlerts();
-
-    useEffect(() => {
-        // iOS has no live regions.
-        if (toast && Platform.OS === 'ios') {
-            AccessibilityInfo.announceForAccessibility(toast.message);
-        }
-    }, [toast]);
+    useAnnouncement(toast?.message);
 
     if (!toast) {
         return null;
