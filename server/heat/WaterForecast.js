@@ -11,7 +11,7 @@ export class WaterForecast {
     #pauses;
     #idleStart;
 
-    /** `pauses` are `{ from, to }` periods without heat. The water keeps its present temperature until `steadyUntil`. */
+    /** `pauses` are sorted `{ from, to }` periods without heat. The water does not cool before `steadyUntil`. */
     constructor({ body, model, getAirTemp, now, pauses = [], steadyUntil = now }) {
         this.model = model;
         this.#stepMs = STEP_MS[body.kind];
@@ -25,41 +25,46 @@ export class WaterForecast {
         return coolWater(this.#idleStart, time, this.model.coolingRate, this.#getAirTemp);
     }
 
-    /** Returns when heating from `startAt` reaches `goalTemp`, or null if that is later than `until`. */
-    findArrivalTime(startAt, goalTemp, until) {
-        const { temp, at } = this.heatWater({ temp: this.getIdleTemp(startAt), at: startAt }, goalTemp, until);
-        return temp >= goalTemp ? at : null;
+    /** Returns the temperature at `until` if the heater works toward `setpoint` from `startAt`. */
+    getHeatedTemp(startAt, setpoint, until) {
+        let water = { temp: this.getIdleTemp(startAt), at: startAt };
+        while (water.at < until) {
+            const { temp, at } = this.#heatOneStep(water, until);
+            water = { temp: Math.min(temp, setpoint), at };
+        }
+        return water.temp;
     }
 
-    /** Returns `{ temp, at }` when the water reaches `goalTemp`, or at `until` if that comes first. */
-    heatWater(start, goalTemp, until) {
-        let { temp, at } = start;
-        while (temp < goalTemp && at < until) {
-            const { isPaused, stepEnd } = this.#getStep(at, until);
-            const airTemp = this.#getAirTemp((at + stepEnd) / 2);
-            const rate = isPaused ? this.#getPausedRate(temp, airTemp) : this.model.getHeatRate(temp, airTemp);
-            const arrivalAt = rate > 0 ? at + Math.round(((goalTemp - temp) / rate) * HOUR_MS) : Infinity;
-            if (arrivalAt <= stepEnd) {
-                return { temp: goalTemp, at: arrivalAt };
-            }
-            temp += (rate * (stepEnd - at)) / HOUR_MS;
-            at = stepEnd;
+    /** Returns when heating from `startAt` first reaches `goalTemp`, or null if that is later than `until`. */
+    findArrivalTime(startAt, goalTemp, until) {
+        let water = { temp: this.getIdleTemp(startAt), at: startAt };
+        if (water.temp >= goalTemp) {
+            return startAt;
         }
-        return { temp, at };
+        while (water.at < until) {
+            const next = this.#heatOneStep(water, until);
+            if (next.temp >= goalTemp) {
+                return (
+                    water.at + Math.round(((next.at - water.at) * (goalTemp - water.temp)) / (next.temp - water.temp))
+                );
+            }
+            water = next;
+        }
+        return null;
     }
 
     getHeatRate(waterTemp, time) {
         return this.model.getHeatRate(waterTemp, this.#getAirTemp(time));
     }
 
-    #getStep(time, until) {
-        let stepEnd = Math.min(time + this.#stepMs, until);
-        for (const { from, to } of this.#pauses) {
-            if (to > time) {
-                stepEnd = Math.min(stepEnd, from > time ? from : to);
-            }
-        }
-        return { isPaused: this.#pauses.some(({ from, to }) => from <= time && time < to), stepEnd };
+    // Steps end on a fixed grid, so that two forecasts that both reach the setpoint agree exactly from then on.
+    #heatOneStep({ temp, at }, until) {
+        const pause = this.#pauses.find(({ to }) => to > at) ?? { from: Infinity };
+        const isPaused = pause.from <= at;
+        const stepEnd = Math.min(at - (at % this.#stepMs) + this.#stepMs, until, isPaused ? pause.to : pause.from);
+        const airTemp = this.#getAirTemp((at + stepEnd) / 2);
+        const rate = isPaused ? this.#getPausedRate(temp, airTemp) : this.model.getHeatRate(temp, airTemp);
+        return { temp: temp + (rate * (stepEnd - at)) / HOUR_MS, at: stepEnd };
     }
 
     // The default rates know no losses, so under them a pause only adds its own length to the lead.

@@ -48,13 +48,20 @@ export function createAirModel({ lastHour, temps, dailyProfile }, airTemp, now) 
     const fallbackTemp = airTemp ?? temps.at(-1) ?? AIR_TEMP_WITHOUT_SENSOR;
     const getTypicalTemp = (hour) => dailyProfile[hour % HOURS_PER_DAY] ?? fallbackTemp;
     const anomaly = airTemp === null ? 0 : airTemp - interpolateHours(getTypicalTemp, now);
+    const nextHour = Math.floor(now / HOUR_MS) + 1;
+    // Planning asks for the same hours thousands of times.
+    const forecastCache = [];
+
+    function forecastHourTemp(hour) {
+        return getTypicalTemp(hour) + anomaly * Math.exp((now / HOUR_MS - hour) / ANOMALY_DECAY_HOURS);
+    }
 
     function getHourTemp(hour) {
-        const hoursAhead = hour - now / HOUR_MS;
-        if (hoursAhead > 0) {
-            return getTypicalTemp(hour) + anomaly * Math.exp(-hoursAhead / ANOMALY_DECAY_HOURS);
+        if (hour < nextHour) {
+            return temps[hour - firstHour] ?? getTypicalTemp(hour);
         }
-        return temps[hour - firstHour] ?? getTypicalTemp(hour);
+        forecastCache[hour - nextHour] ??= forecastHourTemp(hour);
+        return forecastCache[hour - nextHour];
     }
 
     return (time) => interpolateHours(getHourTemp, time);

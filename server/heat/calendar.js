@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 /** Luxon moves a skipped wall time forward. Of a repeated one, the first instant is taken. */
 function resolveWallTime({ year, month, day }, readyBy, zone) {

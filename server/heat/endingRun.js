@@ -126,10 +126,14 @@ function restoreBody(run, context) {
     return applyTransitions(run, context, [releaseRestoredFields, sendRestoreValues]);
 }
 
+function isFinished(run, body) {
+    // A heater that the controller has stopped listing may come back in the run's mode.
+    const isHeaterUnlisted = body.heaterModes.length === 0 && 'heaterMode' in run.expected;
+    return Object.keys(getRestoreValues(run, body)).length === 0 && !isHeaterUnlisted;
+}
+
 export function driveEndingRun(initialRun, context) {
-    const hasValuesToRestore = (run) => Object.keys(getRestoreValues(run, context.body)).length > 0;
-    const { run, effects } = hasValuesToRestore(initialRun)
-        ? restoreBody(initialRun, context)
-        : markRestored(initialRun);
-    return { run: hasValuesToRestore(run) ? run : null, effects };
+    const { body } = context;
+    const { run, effects } = isFinished(initialRun, body) ? markRestored(initialRun) : restoreBody(initialRun, context);
+    return { run: isFinished(run, body) ? null : run, effects };
 }

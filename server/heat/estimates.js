@@ -28,15 +28,13 @@ function listPhaseTimes(from, to) {
 }
 
 function buildCurve(forecast, { now, startAt, readyAt, endsAt, targetTemp }) {
-    const points = listPhaseTimes(now, startAt).map((at) => ({ at, temp: forecast.getIdleTemp(at), heating: false }));
     const keepWarmStart = Math.max(startAt, readyAt);
-    let water = { temp: forecast.getIdleTemp(startAt), at: startAt };
-    for (const at of [...listPhaseTimes(startAt, keepWarmStart), ...listPhaseTimes(keepWarmStart, endsAt), endsAt]) {
-        const heatedTemp = Math.min(targetTemp, forecast.heatWater(water, targetTemp, at).temp);
-        water = { temp: Math.max(heatedTemp, forecast.getIdleTemp(at)), at };
-        points.push({ ...water, heating: true });
-    }
-    return points.map((point) => ({ ...point, temp: roundToTenth(point.temp) }));
+    const heatingTimes = [...listPhaseTimes(startAt, keepWarmStart), ...listPhaseTimes(keepWarmStart, endsAt), endsAt];
+    return [...listPhaseTimes(now, startAt), ...heatingTimes].map((at) => {
+        const heating = at >= startAt;
+        const heatedTemp = heating ? forecast.getHeatedTemp(startAt, targetTemp, at) : -Infinity;
+        return { at, temp: roundToTenth(Math.max(heatedTemp, forecast.getIdleTemp(at))), heating };
+    });
 }
 
 /** For a plan that is on time, returns the rate for which its lead is (target − water) ÷ rate. */

@@ -13,7 +13,8 @@ const PRIOR_AIR_SPREAD = 20;
 
 // One unit of caution assumes this much more loss, less output, and water this many °F colder than its reading.
 const CAUTION_UNIT = { loss: 0.15, output: 0.03, reading: 0.2 };
-const CAUTION_STANDARD_DEVIATIONS = 2;
+// Sources that depend on the weather have the longer tail of late runs.
+const CAUTION_STANDARD_DEVIATIONS = { heater: 1.6, heatpump: 2, solar: 2 };
 const PRIOR_MISS = { count: 4, variance: 1.2 };
 const CAUTION_LIMITS = { min: 0.5, max: 6 };
 
@@ -33,11 +34,11 @@ function fitOutput(segments, source, coolingRate) {
 }
 
 /** A miss is the caution that would have predicted a past run exactly. Returns one that covers nearly all of them. */
-function getLearnedCaution(misses = []) {
+function getLearnedCaution(source, misses = []) {
     const count = misses.length + PRIOR_MISS.count;
     const mean = getSum(misses) / count;
     const squaredError = getSum(misses, (miss) => (miss - mean) ** 2) + PRIOR_MISS.count * PRIOR_MISS.variance;
-    const caution = mean + CAUTION_STANDARD_DEVIATIONS * Math.sqrt(squaredError / count);
+    const caution = mean + CAUTION_STANDARD_DEVIATIONS[source] * Math.sqrt(squaredError / count);
     return clampValue(caution, CAUTION_LIMITS.min, CAUTION_LIMITS.max);
 }
 
@@ -70,7 +71,7 @@ export function buildHeatModel(body, bodyHistory, caution) {
     if (!segments) {
         return buildConstantRateModel(DEFAULT_HEAT_RATES[body.kind], bodyHistory);
     }
-    const appliedCaution = caution ?? getLearnedCaution(bodyHistory.misses[source]);
+    const appliedCaution = caution ?? getLearnedCaution(source, bodyHistory.misses[source]);
     const getOutput = fitOutput(segments, source, bodyHistory.cooling.rate);
     const outputFactor = 1 - appliedCaution * CAUTION_UNIT.output;
     const coolingRate = bodyHistory.cooling.rate * (1 + appliedCaution * CAUTION_UNIT.loss);

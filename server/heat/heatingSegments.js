@@ -3,18 +3,14 @@
 import { HOUR_MS, MINUTE_MS } from '../../common/durations.js';
 import { getMean } from './statistics.js';
 
-const MIN_SEGMENT_RISE = 1.5;
-const MIN_SEGMENT_MS = 3 * MINUTE_MS;
+// Leaves out a spa thermostat's short cycles, which would crowd out the real warm-ups.
+const MIN_SEGMENT_MS = 5 * MINUTE_MS;
 const LONG_SEGMENT_MS = 6 * HOUR_MS;
 const MAX_SEGMENTS_PER_SOURCE = 30;
 const AIR_SAMPLE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
 
-function isMeasurable({ firstStep, lastStep }, minDurationMs) {
-    return (
-        firstStep !== null &&
-        lastStep.temp - firstStep.temp >= MIN_SEGMENT_RISE &&
-        lastStep.at - firstStep.at >= minDurationMs
-    );
+function getDuration({ firstStep, lastStep }) {
+    return firstStep === null ? 0 : lastStep.at - firstStep.at;
 }
 
 function appendSegment(segmentsBySource, { source, startedAt, firstStep, lastStep }, getAirTemp) {
@@ -35,7 +31,7 @@ function appendSegment(segmentsBySource, { source, startedAt, firstStep, lastSte
 export function trackFiring({ firing, segments }, body, { now, getAirTemp }) {
     const isFiring = body.heating && body.waterTempLive;
     if (firing && (!isFiring || firing.source !== body.heaterMode)) {
-        const isUsable = isMeasurable(firing, MIN_SEGMENT_MS);
+        const isUsable = getDuration(firing) >= MIN_SEGMENT_MS;
         return { firing: null, segments: isUsable ? appendSegment(segments, firing, getAirTemp) : segments };
     }
     const reading = { temp: body.waterTemp, at: now };
@@ -46,7 +42,7 @@ export function trackFiring({ firing, segments }, body, { now, getAirTemp }) {
         return { firing, segments };
     }
     const extendedFiring = { ...firing, firstStep: firing.firstStep ?? reading, lastStep: reading };
-    if (isMeasurable(extendedFiring, LONG_SEGMENT_MS)) {
+    if (getDuration(extendedFiring) >= LONG_SEGMENT_MS) {
         return {
             firing: { ...extendedFiring, firstStep: reading },
             segments: appendSegment(segments, extendedFiring, getAirTemp),

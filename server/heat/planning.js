@@ -1,7 +1,7 @@
 // `context` is `{ state, system, now }`. The benchmark adds `buildModel` to compare other heat models.
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/durations.js';
 import { createAirModel } from './airModel.js';
-import { findNextOccurrence } from './calendar.js';
+import { DAYS_PER_WEEK, findNextOccurrence } from './calendar.js';
 import { buildHeatModel } from './heatModel.js';
 import { getBodyHistory } from './history.js';
 import { mergePeriods } from './periods.js';
@@ -11,7 +11,7 @@ import { findBody, findCompetingSpa } from './system.js';
 import { WaterForecast } from './WaterForecast.js';
 
 export const MAX_LEAD_MS = 48 * HOUR_MS;
-const SPA_PAUSE_HORIZON_MS = 8 * DAY_MS;
+const ROUNDING_TOLERANCE = 1e-9;
 
 /** `options` may hold `caution`, and WaterForecast's `pauses` and `steadyUntil`. */
 export function createForecast(body, { state, system, now, buildModel = buildHeatModel }, options = {}) {
@@ -20,15 +20,16 @@ export function createForecast(body, { state, system, now, buildModel = buildHea
     return new WaterForecast({ body, model, getAirTemp, now, ...options });
 }
 
-/** Returns the latest start, to the minute, that is warm by `readyAt`, or else the earliest one allowed. */
+/** Returns the latest start, to the minute, that is warm at `readyAt`, or else as warm as any start can make it. */
 export function findStartTime(forecast, targetTemp, readyAt, now) {
-    const goalTemp = targetTemp - forecast.model.targetMargin;
     const getStartTime = (leadMinutes) => Math.max(now, readyAt - leadMinutes * MINUTE_MS);
+    const getFinalTemp = (leadMinutes) => forecast.getHeatedTemp(getStartTime(leadMinutes), targetTemp, readyAt);
     let minLeadMinutes = 0;
     let maxLeadMinutes = Math.ceil(Math.min(MAX_LEAD_MS, readyAt - now) / MINUTE_MS);
+    const goalTemp = Math.min(targetTemp - forecast.model.targetMargin, getFinalTemp(maxLeadMinutes));
     while (minLeadMinutes < maxLeadMinutes) {
         const leadMinutes = Math.floor((minLeadMinutes + maxLeadMinutes) / 2);
-        if (forecast.findArrivalTime(getStartTime(leadMinutes), goalTemp, readyAt) === null) {
+        if (getFinalTemp(leadMinutes) < goalTemp - ROUNDING_TOLERANCE) {
             minLeadMinutes = leadMinutes + 1;
         } else {
             maxLeadMinutes = leadMinutes;
@@ -37,15 +38,14 @@ export function findStartTime(forecast, targetTemp, readyAt, now) {
     return getStartTime(minLeadMinutes);
 }
 
-/** Later occurrences of a schedule are taken to need the same lead as its planned one. */
-function listPlannedPeriods({ schedule, startAt, readyAt: firstReadyAt }, { system, now }) {
-    const periods = [];
-    let readyAt = firstReadyAt;
-    while (readyAt < now + SPA_PAUSE_HORIZON_MS) {
-        periods.push({ from: readyAt - (firstReadyAt - startAt), to: getKeepWarmEnd(schedule, readyAt) });
-        ({ readyAt } = findNextOccurrence(schedule, system.timeZone, readyAt));
-    }
-    return periods;
+/** Repeats a plan over the following week in 24-hour days. A repeat gets its exact times when it is next. */
+function listPlannedPeriods({ schedule, startAt, readyAt, weekday }) {
+    return Array.from({ length: DAYS_PER_WEEK + 1 }, (_, dayOffset) => dayOffset)
+        .filter((dayOffset) => schedule.days.includes((weekday + dayOffset) % DAYS_PER_WEEK))
+        .map((dayOffset) => ({
+            from: startAt + dayOffset * DAY_MS,
+            to: getKeepWarmEnd(schedule, readyAt + dayOffset * DAY_MS),
+        }));
 }
 
 /** Returns the `{ from, to }` periods in which spa runs will have the pump that `body` needs. */
@@ -58,7 +58,7 @@ export function listSpaPauses(body, plans, context) {
     const spaPlans = plans.filter(({ schedule }) => schedule.bodyId === spa.id);
     return mergePeriods([
         ...(spaRun ? [{ from: context.now, to: getRunEnd(spaRun, spa) }] : []),
-        ...spaPlans.flatMap((plan) => listPlannedPeriods(plan, context)),
+        ...spaPlans.flatMap(listPlannedPeriods),
     ]);
 }
 

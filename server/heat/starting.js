@@ -3,17 +3,21 @@ import { selectHeatSource } from './heatModel.js';
 import { getBodyHistory } from './history.js';
 import { findOccurrenceOutcome } from './planning.js';
 import { createRequest, getHoldableTarget } from './requests.js';
-import { createRun, findActiveRun, findRun, updateRequests } from './run.js';
+import { createRun, findActiveRun, findRun, markUnconfirmed, updateRequests } from './run.js';
 import { invalidatePlans, setRun, setScheduleFailed } from './state.js';
 import { findBody, getUnavailableCode, isInOutage } from './system.js';
 import { predictWarmUp } from './warmUp.js';
 
 function findOrCreateRun(body, { state, now }) {
+    const activeRun = findActiveRun(state, body.id);
+    if (activeRun) {
+        return activeRun;
+    }
     const heatSource = selectHeatSource(body, getBodyHistory(state.history, body));
-    return (
-        findActiveRun(state, body.id) ??
-        createRun({ id: randomUUID(), bodyId: body.id, heatSource, now }, findRun(state, body.id))
-    );
+    const run = createRun({ id: randomUUID(), bodyId: body.id, heatSource, now }, findRun(state, body.id));
+    // An inherited value that no longer holds must be set again, not taken for a change during this run.
+    const lapsedFields = Object.keys(run.expected).filter((field) => body[field] !== run.expected[field]);
+    return markUnconfirmed(run, lapsedFields);
 }
 
 function addRequest(run, request, context) {

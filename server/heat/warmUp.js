@@ -82,13 +82,16 @@ function markReachedRequests(run, { body, now }) {
 
 function checkWaterRises(run, { body, now }) {
     const { lastRise } = run;
-    if (run.requests.every(({ reachedAt }) => reachedAt !== null) || now >= getRunEnd(run, body)) {
+    const isWarmingUp =
+        run.requests.some(({ reachedAt }) => reachedAt === null) && body.waterTemp < body.setpoint - READY_MARGIN;
+    if (!isWarmingUp || now >= getRunEnd(run, body)) {
         return keepRun({ ...run, lastRise: null });
     }
     if (lastRise === null || body.waterTemp > lastRise.temp) {
         return keepRun({ ...run, lastRise: { temp: body.waterTemp, at: now } });
     }
-    const timeoutMs = MAX_MS_PER_DEGREE[body.kind][run.heatSource] * READING_STEP[body.tempUnit];
+    const limitsBySource = MAX_MS_PER_DEGREE[body.kind];
+    const timeoutMs = (limitsBySource[body.heaterMode] ?? limitsBySource[run.heatSource]) * READING_STEP[body.tempUnit];
     if (now - lastRise.at >= timeoutMs) {
         return failRun(run, 'water_not_rising', now);
     }

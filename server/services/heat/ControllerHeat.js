@@ -4,12 +4,10 @@ import { SECOND_MS } from '../../../common/durations.js';
 import { advanceHeat, getNextAdvanceTime } from '../../heat/advanceHeat.js';
 import { findRun } from '../../heat/run.js';
 import { invalidatePlans, setSchedules } from '../../heat/state.js';
-import { SCHEDULE_ORIGIN } from '../activity.js';
+import { ControllerAdapter, SUCCESS } from './ControllerAdapter.js';
 import { HeatPublisher } from './HeatPublisher.js';
-import { SystemObserver } from './SystemObserver.js';
 import { getNextSampleTime } from './temperatureSamples.js';
 
-const SUCCESS = { result: 'ok', code: null };
 const ERROR_RETRY_MS = 5 * SECOND_MS;
 
 /** Drives one controller's smart heat, one step at a time: advance the state, store it, and only then send commands. */
@@ -18,7 +16,7 @@ export class ControllerHeat {
     state;
     hasUnsavedHistory = false;
     #dependencies;
-    #observer;
+    #adapter;
     #publisher;
     #queue = new PQueue({ concurrency: 1 });
     #isAdvanceQueued = false;
@@ -32,14 +30,14 @@ export class ControllerHeat {
         this.controller = controller;
         this.state = state;
         this.#dependencies = dependencies;
-        this.#observer = new SystemObserver(controller, dependencies.clock.now());
+        this.#adapter = new ControllerAdapter(controller, dependencies.clock.now());
         this.#publisher = new HeatPublisher(controller, dependencies.live);
     }
 
     /** Returns the `{ state, system, now }` that the functions of server/heat take. */
     getContext(state = this.state) {
         const now = this.#dependencies.clock.now();
-        return { state, system: this.#observer.getSystem(now), now };
+        return { state, system: this.#adapter.getSystem(now), now };
     }
 
     /** Also true after the clock has been set back. */
@@ -52,7 +50,7 @@ export class ControllerHeat {
     }
 
     suspendStarts(durationMs) {
-        this.#observer.startsSuspendedUntil = this.#dependencies.clock.now() + durationMs;
+        this.#adapter.startsSuspendedUntil = this.#dependencies.clock.now() + durationMs;
     }
 
     publishChanges() {
@@ -60,17 +58,17 @@ export class ControllerHeat {
     }
 
     handleStatus() {
-        if (this.#observer.observeStatus(this.#dependencies.clock.now())) {
+        if (this.#adapter.observeStatus(this.#dependencies.clock.now())) {
             this.#hasStatusChanged = true;
             this.requestAdvance();
         }
     }
 
     handleCommand(change, origin, outcome) {
-        const command = this.#observer.observeCommand(change, origin, outcome);
+        const command = this.#adapter.observeCommand(change, origin, outcome);
         outcome.then(() => {
-            this.#observer.commands.settleCommand(command, this.#dependencies.clock.now());
-            if (this.state.runs.length > 0) {
+            this.#adapter.commands.settleCommand(command, this.#dependencies.clock.now());
+            if (this.state.runs.length > 0 && !this.#isStateUncertain) {
                 this.requestAdvance();
             }
         });
@@ -102,7 +100,7 @@ export class ControllerHeat {
     /** Advances until no command is pending. Resolves to the first failure of the body's run, or else to SUCCESS. */
     async applyChange(bodyId, changeState) {
         const outcomes = await this.advanceFrom(changeState);
-        const pendingCommands = this.#observer.commands.listPendingCommands();
+        const pendingCommands = this.#adapter.commands.listPendingCommands();
         // A step that was queued earlier may have sent the run's command.
         const runCommand = pendingCommands.find((command) => command.bodyId === bodyId && !command.isFromPerson);
         const outcome = await (outcomes.get(bodyId) ?? runCommand?.outcome ?? SUCCESS);
@@ -142,15 +140,22 @@ export class ControllerHeat {
         const context = this.getContext(changedState);
         const { state, effects } = advanceHeat(context);
         this.#forgetOutdatedPersonChanges(state);
-        // Alerts go first: a kill before the save repeats them, which their keys absorb, instead of losing them.
-        await reporter.raiseAlerts(this.controller, context.system, effects);
-        await this.#saveState(state);
+        const commands = effects.filter(({ type }) => type === 'command');
+        try {
+            await this.#saveStep(state, effects, context.system);
+        } catch (error) {
+            // A transaction whose connection fails may have committed or not.
+            this.#isStateUncertain = true;
+            // An ending is safe to repeat, so a database that refuses writes need not keep a heater on.
+            const endingCommands = commands.filter(({ bodyId }) => findRun(state, bodyId).ending && !this.#isStopped);
+            endingCommands.forEach((command) => this.#adapter.sendCommand(command));
+            throw error;
+        }
         if (this.#isStopped) {
             return new Map();
         }
 
-        const commands = effects.filter(({ type }) => type === 'command');
-        const outcomes = new Map(commands.map((command) => [command.bodyId, this.#sendCommand(command)]));
+        const outcomes = new Map(commands.map((command) => [command.bodyId, this.#adapter.sendCommand(command)]));
         reporter.logActivity(this.controller, effects, outcomes);
         samples.recordSample(this.controller.id, context);
         this.publishChanges();
@@ -163,16 +168,15 @@ export class ControllerHeat {
     #forgetOutdatedPersonChanges(state) {
         for (const { bodyId, requests } of state.runs) {
             if (findRun(this.state, bodyId)?.requests.length !== requests.length) {
-                this.#observer.commands.forgetPersonChanges(bodyId);
+                this.#adapter.commands.forgetPersonChanges(bodyId);
             }
         }
     }
 
-    async #saveState(state) {
-        // A transaction whose connection fails may have committed or not.
-        this.#isStateUncertain = true;
+    async #saveStep(state, effects, system) {
+        // Alerts go first: a kill before the save repeats them, which their keys absorb, instead of losing them.
+        await this.#dependencies.reporter.raiseAlerts(this.controller, system, effects);
         await this.#dependencies.store.saveChanges(this.controller.id, this.state, state);
-        this.#isStateUncertain = false;
         this.state = state;
         this.hasUnsavedHistory = true;
     }
@@ -181,22 +185,5 @@ export class ControllerHeat {
         const states = await this.#dependencies.store.loadStates([this.controller.id]);
         this.state = { ...states.get(this.controller.id), history: this.state.history };
         this.#isStateUncertain = false;
-    }
-
-    /** A command that is refused or held back here stays unconfirmed in its run, which retries it. */
-    #sendCommand({ bodyId, changes }) {
-        // A person's command that arrived during the save takes precedence.
-        if (this.#observer.commands.hasPendingCommand(bodyId)) {
-            return SUCCESS;
-        }
-        try {
-            const change = this.controller.prepareChange('body', bodyId, changes);
-            return this.controller.submitChange(change, { origin: SCHEDULE_ORIGIN }).outcome;
-        } catch (error) {
-            if (!(error instanceof AppError)) {
-                throw error;
-            }
-            return { result: 'failed', code: error.code };
-        }
     }
 }

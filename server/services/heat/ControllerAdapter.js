@@ -1,5 +1,9 @@
+import { AppError } from '../../../common/AppError.js';
 import { findCompetingSpa } from '../../heat/system.js';
+import { SCHEDULE_ORIGIN } from '../activity.js';
 import { BodyCommands } from './BodyCommands.js';
+
+export const SUCCESS = { result: 'ok', code: null };
 
 const CONTROLLER_FIELDS = ['online', 'serviceMode', 'airTemp', 'timeZone', 'tempUnit'];
 const BODY_FIELDS = [
@@ -15,8 +19,8 @@ const BODY_FIELDS = [
     'missing',
 ];
 
-/** Turns a TrackedController into the `system` that server/heat works on. */
-export class SystemObserver {
+/** Presents a TrackedController as the `system` that server/heat works on, and sends it the runs' commands. */
+export class ControllerAdapter {
     commands = new BodyCommands();
     startsSuspendedUntil = 0;
     #controller;
@@ -77,5 +81,22 @@ export class SystemObserver {
             airTemp,
             bodies,
         };
+    }
+
+    /** A command that is refused or held back here stays unconfirmed in its run, which retries it. */
+    sendCommand({ bodyId, changes }) {
+        // A person's command that arrived during the save takes precedence.
+        if (this.commands.hasPendingCommand(bodyId)) {
+            return SUCCESS;
+        }
+        try {
+            const change = this.#controller.prepareChange('body', bodyId, changes);
+            return this.#controller.submitChange(change, { origin: SCHEDULE_ORIGIN }).outcome;
+        } catch (error) {
+            if (!(error instanceof AppError)) {
+                throw error;
+            }
+            return { result: 'failed', code: error.code };
+        }
     }
 }
