@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { createRateLimiter } from './rateLimits.js';
 import { formatZonedTime } from './zonedTime.js';
 
 export const CONTROLLER_ORIGIN = { actor: null, source: 'controller' };
@@ -24,8 +25,9 @@ function isHeatRelated(action, detail) {
     return action === 'scene.run' ? detail.heatedKinds.length > 0 : action !== 'circuit.set';
 }
 
-export function createActivityService({ database, clock, live, tasks, equipment }) {
+export function createActivityService({ database, clock, live, tasks, rateLimits, equipment }) {
     const { CommandLog } = database;
+    const externalChangeLimiter = createRateLimiter(rateLimits.loggedChangesPerController);
 
     /** Stores an entry for `controller` (`id, accountId`). Leave `result` out while unconfirmed, then call finishEntry. */
     async function addEntry(controller, { origin, action, detail, result = null }) {
@@ -54,9 +56,10 @@ export function createActivityService({ database, clock, live, tasks, equipment 
         live.announceChange(entry.accountId, 'activity');
     }
 
-    /** Commands are never replayed, so one that a crash left unconfirmed has timed out. */
-    function closeUnconfirmedEntries() {
-        return CommandLog.update({ result: 'timeout' }, { where: { result: null } });
+    /** Commands are never replayed, so one whose result a crash or a failed write lost has timed out. */
+    function closeUnconfirmedEntries({ before } = {}) {
+        const where = { result: null, ...(before && { at: { [Op.lt]: new Date(before) } }) };
+        return CommandLog.update({ result: 'timeout' }, { where });
     }
 
     async function listEntries(principal, { controllerId, before, limit, heatOnly }) {
@@ -87,9 +90,15 @@ export function createActivityService({ database, clock, live, tasks, equipment 
         return addEntry(controller, { origin, action: `${targetType}.set`, detail: { ...subject, changes }, result });
     }
 
+    // A faulty controller that flaps must not take the database from the others.
+    async function logExternalChange(controller, change) {
+        if (await externalChangeLimiter.tryConsume(controller.id)) {
+            await addChangeEntry(controller, change, { origin: CONTROLLER_ORIGIN, result: 'ok' });
+        }
+    }
+
     equipment.events.on('externalChange', (controller, change) => {
-        const logged = addChangeEntry(controller, change, { origin: CONTROLLER_ORIGIN, result: 'ok' });
-        tasks.track('log a change made at the controller', logged);
+        tasks.track('log a change made at the controller', logExternalChange(controller, change));
     });
 
     return { addEntry, addChangeEntry, finishEntry, closeUnconfirmedEntries, listEntries, deleteEntriesBefore };

@@ -63,7 +63,8 @@ export async function startServices(
     { activity, alerts, equipment, heat, liveClients, signInCodes, tokens },
     { clock, tasks },
 ) {
-    async function deleteOldRecords() {
+    async function cleanUpRecords() {
+        await activity.closeUnconfirmedEntries({ before: clock.now() - HOUR_MS });
         await activity.deleteEntriesBefore(clock.now() - HISTORY_RETENTION_MS);
         await alerts.deleteAlertsBefore(clock.now() - HISTORY_RETENTION_MS);
         await signInCodes.deleteExpiredCodes();
@@ -73,8 +74,8 @@ export async function startServices(
     await equipment.loadControllers();
     await heat.start();
     equipment.connectAll();
-    tasks.track('delete old records', deleteOldRecords());
-    tasks.repeat('delete old records', HOUR_MS, deleteOldRecords);
+    tasks.track('clean up records', cleanUpRecords());
+    tasks.repeat('clean up records', HOUR_MS, cleanUpRecords);
     tasks.repeat('end expired sessions', 2 * SECOND_MS, tokens.revokeExpiredSessions);
     tasks.repeat('audit live connections', 15 * SECOND_MS, liveClients.auditConnections);
     tasks.repeat('retry alert deliveries', 30 * SECOND_MS, alerts.retryDeliveries);

@@ -10,6 +10,7 @@ export const DEFAULT_RATE_LIMITS = {
     connectionTestsPerAccount: { points: 20, duration: 60 },
     requestsPerDevice: { points: 600, duration: 10 },
     liveEventsPerSocket: { points: 5000, duration: 10 },
+    loggedChangesPerController: { points: 300, duration: 600 },
 };
 
 export function createRateLimiter(rateLimit) {
@@ -23,5 +24,12 @@ export function createRateLimiter(rateLimit) {
         }
     }
 
-    return { consume, reset: (key) => limiter.delete(key) };
+    function tryConsume(key) {
+        return limiter.consume(key).then(
+            () => true,
+            () => false,
+        );
+    }
+
+    return { consume, tryConsume, reset: (key) => limiter.delete(key) };
 }

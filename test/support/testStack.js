@@ -39,7 +39,8 @@ export async function startTestStack({
     clock.setTime(initialTime);
     const timing = { readingDelayMs, byFamily: getFastTimingByFamily(sessionTiming), ...handedIn?.timing };
     const settings = { ...standIns.settings, databaseUrl, webDirectory, ...settingOverrides };
-    const dependencies = { ...standIns.handedIn, clock, rateLimits: TEST_RATE_LIMITS, ...handedIn, timing };
+    const rateLimits = { ...TEST_RATE_LIMITS, ...handedIn?.rateLimits };
+    const dependencies = { ...standIns.handedIn, clock, ...handedIn, rateLimits, timing };
     let server = await startServer(settings, dependencies);
     settings.port = server.port;
     const url = `http://${settings.host}:${settings.port}`;

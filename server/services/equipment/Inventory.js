@@ -1,3 +1,6 @@
+// Equipment is never forgotten, so this stops a controller that keeps inventing ids from growing without bound.
+const MAX_ROWS_PER_TYPE = 1000;
+
 /** One controller's stored bodies and circuits, which map the driver's keys to stable ids and the owner's settings. */
 export class Inventory {
     #controllerId;
@@ -37,10 +40,18 @@ export class Inventory {
     async #insertRows(targetType, keys) {
         const controllerId = this.#controllerId;
         const model = this.#models[targetType];
+        if (this.#rowsByType[targetType].size + keys.length > MAX_ROWS_PER_TYPE) {
+            throw new Error(
+                `Controller ${controllerId} has reported more than ${MAX_ROWS_PER_TYPE} ${targetType} keys`,
+            );
+        }
         await model.bulkCreate(
             keys.map((key) => ({ controllerId, key })),
             { ignoreDuplicates: true },
         );
         this.setRows(targetType, await model.findAll({ where: { controllerId, key: keys }, raw: true }));
+        if (!keys.every((key) => this.getRow(targetType, key))) {
+            throw new Error(`Controller ${controllerId} reported a ${targetType} key that PostgreSQL cannot store`);
+        }
     }
 }

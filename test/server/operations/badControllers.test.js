@@ -3,8 +3,11 @@ import { test } from 'node:test';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { startSharedStack } from '../../support/sharedStack.js';
 
+const LOGGED_CHANGE_LIMIT = { points: 10, duration: 600 };
+
 // With these timeouts a hung controller stays hung for the whole test.
 const stack = await startSharedStack({
+    handedIn: { rateLimits: { loggedChangesPerController: LOGGED_CHANGE_LIMIT } },
     sessionTiming: { floodWindowMs: 1000, requestTimeoutMs: 600_000, commandTimeoutMs: 600_000 },
 });
 
@@ -35,4 +38,14 @@ test('a flood of changes reaches clients thinned out, and ends on the true value
     pool.model.setAirTemp(99);
     await phoneLive.waitForEvent('status:patch', ({ controller }) => controller?.airTemp === 99);
     assert.ok(phoneLive.getPayloads('status:patch').length < changeCount / 3);
+});
+
+test('a controller that flaps is logged only up to its limit', async () => {
+    const { owner, pool } = await stack.createHousehold();
+    for (const on of [true, false, true]) {
+        pool.model.circuits.forEach(({ name }) => pool.model.setCircuit(name, { on }));
+        await pool.waitForStatus(({ circuits }) => circuits.every((circuit) => circuit.on === on));
+    }
+    await stack.getActive().tasks.waitUntilIdle();
+    assert.equal((await owner.api.get('/activity')).length, LOGGED_CHANGE_LIMIT.points);
 });
