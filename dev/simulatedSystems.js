@@ -17,7 +17,8 @@ const SYSTEMS = [
     { name: 'Lake house', product: 'OmniLogic', family: 'familyB_standard', isOwned: true },
     {
         name: 'Lap pool',
-        product: 'OmniPL',
+        product: 'OmniPL, through a wall tablet',
+        usesTablet: true,
         family: 'familyB_compact',
         isOwned: true,
         model: { bodyKinds: ['pool'], heatSources: ['heatpump'] },

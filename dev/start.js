@@ -1,14 +1,14 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { runCommand, stopOnSignal } from '../server/bin/runCommand.js';
+import { runCommand, stopOnSignal, UsageError } from '../server/bin/runCommand.js';
 import { startServer } from '../server/startServer.js';
 import { createConsoleRouter } from './console/consoleRouter.js';
 import { ensureDatabase } from './databases.js';
 import { startSimulatedSystems } from './simulatedSystems.js';
 import { LOOPBACK_HOST } from './simulators/simulatorHost.js';
 import { startStandIns } from './standIns.js';
-import { ensureTestLogins, TEST_LOGINS } from './testLogins.js';
+import { connectSimulatedTablet, ensureTestLogins, TEST_LOGINS } from './testLogins.js';
 
 const HOST = process.env.HOST ?? LOOPBACK_HOST;
 const PORT = process.env.PORT ?? '4000';
@@ -50,11 +50,15 @@ await runCommand(async () => {
         { ...standIns.settings, databaseUrl, host: HOST, port: Number(PORT) },
         standIns.handedIn,
     );
+    if (!server.getActive()) {
+        throw new UsageError('Another "npm run dev" is using the lanai_dev database. Stop it first.');
+    }
     const systems = await startSimulatedSystems(server.port);
     standIns.handedIn.extraRouter.use('/dev', createConsoleRouter({ ...standIns, server, systems }));
     await ensureTestLogins(server.getActive(), systems);
 
     const apiUrl = `http://${HOST}:${server.port}`;
+    await connectSimulatedTablet(server.getActive(), apiUrl);
     printAddresses(apiUrl);
     const expo = startExpo(apiUrl);
     expo.once('exit', (exitCode) => server.stop().then(() => process.exit(exitCode ?? 0)));
