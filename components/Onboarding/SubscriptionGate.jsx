@@ -6,8 +6,10 @@ import { useOwnerApproval } from '../../hooks/ownerApproval';
 import { useAction } from '../../hooks/resource';
 import { signOutAccount, signOutKiosk, useIsLinkedKiosk } from '../../hooks/session';
 import { t } from '../../locales';
+import Backdrop from '../Backdrop';
 import Button from '../Button';
 import ListRow from '../ListRow';
+import LoadingState from '../LoadingState';
 import PinDialog from '../PinPad/PinDialog';
 import QueryState from '../QueryState';
 import SubscriptionButtons from '../SubscriptionButtons';
@@ -43,6 +45,13 @@ export default function SubscriptionGate() {
         </>
     );
 
+    if (isChecking && entitlementQuery.failureCount === 0) {
+        return (
+            <Backdrop>
+                <LoadingState />
+            </Backdrop>
+        );
+    }
     return (
         <OnboardingScreen title={t(isChecking ? 'subscription.checking' : 'subscription.planName')}>
             {isChecking ? <QueryState query={entitlementQuery}>{renderPlan}</QueryState> : renderPlan()}

@@ -50,7 +50,7 @@ async function auditDialogs(page, face, buttonsByName) {
 for (const [sampleName, { poolOptions, populate }] of Object.entries(SAMPLE_HOUSEHOLDS)) {
     test.describe(`${sampleName} household`, () => {
         test.use({ poolOptions });
-        test.beforeEach(({ household }) => populate(household));
+        test.beforeEach(({ stack, household }) => populate(household, stack.getActive().database));
 
         test('every kiosk screen is accessible and unclipped', async ({ openKiosk }) => {
             const page = await openKiosk();
@@ -101,6 +101,21 @@ for (const face of ['kiosk', 'phone']) {
         await auditScreen('sign-up', page.getByText('Enter your password.'));
     });
 }
+
+test('banners and alerts leave Home accessible and unclipped', async ({
+    stack,
+    household: { owner, pool },
+    panel,
+    phone,
+}) => {
+    const alert = { kind: 'heat_failed', title: 'Spa heating failed', message: 'The water is not warming.' };
+    await pool.simulator.powerOff();
+    for (const [face, page] of Object.entries({ kiosk: panel, phone })) {
+        await stack.getActive().services.alerts.raiseAlert({ accountId: owner.id, controllerId: pool.id, ...alert });
+        await createScreenAuditor(page, face)('banners', page.getByText('Pool system offline since'));
+        await auditDialogs(page, face, { 'unread-alerts': 'View' });
+    }
+});
 
 test('the gate and System link are accessible and unclipped', async ({ stack, openDevice }) => {
     const owner = await stack.createOwner({ isSubscribed: false });

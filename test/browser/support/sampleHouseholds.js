@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../../common/durations.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../common/durations.js';
 import { addCircuitFavourites, createGuest, createScene, createSchedule } from './records.js';
 
 const USUAL_CIRCUITS = [
@@ -15,8 +15,27 @@ const USUAL_CIRCUITS = [
 const listLongNames = (prefix, count) => Array.from({ length: count }, (_, index) => `${prefix} ${index + 10}`);
 const LONG_CIRCUIT_NAMES = listLongNames('Waterfall by the west walls', 40);
 
-async function populateUsualHousehold(household) {
+/** Returns a week of samples in which the pool circulates by day and the spa heats each evening. */
+function generateTemperatureSamples(controllerId) {
+    const intervalMs = 15 * MINUTE_MS;
+    const endTime = Date.now() - (Date.now() % intervalMs);
+    return Array.from({ length: (7 * DAY_MS) / intervalMs }, (_, index) => {
+        const at = endTime - (index + 1) * intervalMs;
+        const hour = ((at - 5 * HOUR_MS) % DAY_MS) / HOUR_MS;
+        const warmth = Math.sin(((hour - 9) / 12) * Math.PI);
+        const temps = {
+            air: 66 + 8 * warmth,
+            ...(hour >= 7 && hour < 17 && { pool: 80 + 2 * warmth }),
+            ...(hour >= 18 && hour < 21 && { spa: Math.min(102, 84 + 18 * (hour - 18)) }),
+        };
+        const heating = Math.floor(hour) === 18 ? { spa: { from: at, to: at + intervalMs } } : {};
+        return { controllerId, at, temps, heating };
+    });
+}
+
+async function populateUsualHousehold(household, database) {
     const { owner, pool } = household;
+    await database.TemperatureSample.bulkCreate(generateTemperatureSamples(pool.id));
     for (const [index, name] of ['Evening soak', 'Pool party', 'All off', 'Morning laps'].entries()) {
         await createScene(household, { name, circuitNames: ['Pool light', 'Waterfall'], showOnLock: index < 3 });
     }
@@ -47,6 +66,7 @@ async function populateCrowdedHousehold(household) {
         listLongNames('Maximiliane Wolkenstein Ян🌴', 12).map((name) => createGuest(household, { name })),
     );
     await household.owner.api.post(`/heat-schedules/${schedule.id}/run`);
+    household.pool.model.setBody('spa', { waterTemp: 100 });
 }
 
 export const SAMPLE_HOUSEHOLDS = {
