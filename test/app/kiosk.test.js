@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { HOUR_MS, SECOND_MS } from '../../common/durations';
 import { createSubscriptionService } from '../../services/subscriptionService';
 import {
@@ -15,7 +16,7 @@ import {
 import { launchApp, launchLockedKiosk, launchUnlockedKiosk, OWNER_PIN, quitApp, unlockKiosk } from './support/app';
 import { addSampleItems, getBody, getCircuit, server } from './support/server';
 
-describe('from sign-in to a command', () => {
+describe('access', () => {
     test('an owner signs in, subscribes, links the pool, unlocks and switches the spa on', async () => {
         server.household.entitlement.subscriptionActive = false;
         launchApp({ subscription: createSubscriptionService({ billing: { purchase: async () => 'receipt' } }) });
@@ -47,6 +48,14 @@ describe('from sign-in to a command', () => {
         await unlockKiosk(guest.pin);
 
         expect(screen.queryByRole('button', { name: 'Settings' })).toBeNull();
+    });
+
+    test('a wrong PIN is announced to the screen reader', async () => {
+        await launchLockedKiosk();
+        await pressButton('Unlock');
+        await enterPin('0000');
+
+        await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Wrong PIN.'));
     });
 
     test('a deep link into the panel opens the lock screen', async () => {
