@@ -1,6 +1,7 @@
 import http from 'node:http';
 import pTimeout from 'p-timeout';
 import { createBackgroundTasks } from './backgroundTasks.js';
+import { checkSecretKey } from './database/checkSecretKey.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
 import { openDatabase } from './database/openDatabase.js';
 import { startListening, stopListening } from './httpListener.js';
@@ -9,17 +10,11 @@ import { createHttpApp } from './routes/httpApp.js';
 import { createServices, startServices } from './services/index.js';
 import { createMailer } from './services/mailer.js';
 import { createSecrets } from './services/secrets.js';
-import { SettingsError } from './settings.js';
 
 const SHUTDOWN_GRACE_MS = 2000;
 
-/** With another key every PIN would be refused, so the server does not start. */
-async function checkSecretKey({ Installation }, secrets) {
-    const keyFingerprint = secrets.getKeyFingerprint();
-    const [installation] = await Installation.findCreateFind({ where: { id: 1 }, defaults: { keyFingerprint } });
-    if (installation.keyFingerprint !== keyFingerprint) {
-        throw new SettingsError('SECRET_KEY is invalid: set it to the key that this database was created with.');
-    }
+function waitAtMostGracePeriod(promise) {
+    return pTimeout(promise, { milliseconds: SHUTDOWN_GRACE_MS, message: false });
 }
 
 /** Runs everything that only the holder of the active-server lock may run. */
@@ -48,16 +43,20 @@ export async function startActiveServer({ settings, logger, extraRouter, ...depe
         // A request that was in progress may have started a session.
         services.equipment.disconnectAll();
         tasks.track('save controller states', services.equipment.saveAllStates());
-        await pTimeout(tasks.waitUntilIdle(), { milliseconds: SHUTDOWN_GRACE_MS, message: false });
-        await pTimeout(database.sequelize.close(), { milliseconds: SHUTDOWN_GRACE_MS, message: false });
+        await waitAtMostGracePeriod(tasks.waitUntilIdle());
+        await waitAtMostGracePeriod(database.sequelize.close());
+    }
+
+    function finishCommands() {
+        return waitAtMostGracePeriod(services.equipment.waitForPendingCommands());
     }
 
     try {
         await migrateDatabase(database.sequelize);
-        await checkSecretKey(database, secrets);
+        await checkSecretKey(database, secrets.getKeyFingerprint());
         await startServices(services, infrastructure);
         const port = await startListening(httpServer, settings);
-        return { port, services, database, tasks, live, stop };
+        return { port, services, database, tasks, live, finishCommands, stop };
     } catch (error) {
         await stop();
         throw error;

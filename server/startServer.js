@@ -4,10 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '../common/durations.js';
 import { startActiveServer } from './activeServer.js';
 import { tryAcquireActiveServerLock } from './database/activeServerLock.js';
+import { checkSecretKey } from './database/checkSecretKey.js';
+import { openDatabase } from './database/openDatabase.js';
 import { startListening, stopListening } from './httpListener.js';
 import { createLogger } from './logger.js';
 import { createStandbyApp } from './routes/httpApp.js';
 import { DEFAULT_RATE_LIMITS } from './services/rateLimits.js';
+import { createSecrets } from './services/secrets.js';
 import { SettingsError } from './settings.js';
 
 const LOCK_RETRY_INTERVAL_MS = 500;
@@ -17,6 +20,15 @@ const DEFAULT_TIMING = {
     /** Overrides of session and driver timing, keyed by controller family. */
     byFamily: {},
 };
+
+async function checkStandbySettings({ databaseUrl, secretKey }) {
+    const database = openDatabase(databaseUrl);
+    try {
+        await checkSecretKey(database, createSecrets(secretKey).getKeyFingerprint());
+    } finally {
+        await database.sequelize.close();
+    }
+}
 
 /**
  * Starts the server: active while it holds the database's lock, and a standby otherwise.
@@ -58,7 +70,9 @@ export async function startServer(initialSettings, handedIn = {}) {
     async function serveUntilLockIsLost() {
         const { lock, stop: stopActiveServer } = active;
         const error = await Promise.race([lock.lost, shutdownRequested]);
-        if (!shutdown.signal.aborted) {
+        if (shutdown.signal.aborted) {
+            await active.finishCommands();
+        } else {
             logger.error({ error }, 'Lost the active-server lock');
         }
         active = null;
@@ -72,6 +86,9 @@ export async function startServer(initialSettings, handedIn = {}) {
                 await becomeStandby();
             }
             await sleep(LOCK_RETRY_INTERVAL_MS);
+            if (shutdown.signal.aborted) {
+                return;
+            }
             const lock = await tryAcquireActiveServerLock(settings.databaseUrl);
             if (lock) {
                 await becomeActive(lock);
@@ -91,7 +108,12 @@ export async function startServer(initialSettings, handedIn = {}) {
     const firstLock = await tryAcquireActiveServerLock(settings.databaseUrl).catch((error) => {
         throw new SettingsError(`DATABASE_URL is unusable: PostgreSQL said "${error.message || error.code}".`);
     });
-    await (firstLock ? becomeActive(firstLock) : becomeStandby());
+    if (firstLock) {
+        await becomeActive(firstLock);
+    } else {
+        await checkStandbySettings(settings);
+        await becomeStandby();
+    }
     const supervision = superviseRole();
 
     return {

@@ -79,34 +79,33 @@ export class CommandQueue {
         }
         const snapshotCountBeforeSend = this.#snapshotCount;
         const signal = command.beginAttempt();
-        const isAcknowledged = await this.#applyChange(command, signal);
-        if (signal.reason === 'overridden') {
+        const error = await this.#applyChange(command, signal);
+        const wasCancelled = signal.aborted && (error === signal.reason || error?.name === 'AbortError');
+        if (error instanceof AppError) {
+            command.fail(error.code);
+        } else if (error && !wasCancelled && !(error instanceof RequestTimeoutError)) {
+            this.#abortController.abort(error);
+        } else if (signal.reason === 'overridden') {
             await this.#sendCommand(command);
-            return;
-        }
-        command.markSent();
-        if (isAcknowledged) {
-            this.#awaitConfirmation(command, this.#snapshotCount > snapshotCountBeforeSend);
-        } else {
+        } else if (error) {
             // The write may still have arrived, so the next snapshot decides.
+            command.markSent();
             this.#schedulePoll(0);
+        } else {
+            command.markSent();
+            this.#awaitConfirmation(command, this.#snapshotCount > snapshotCountBeforeSend);
         }
     }
 
+    /** Resolves to the driver's error, or null. */
     async #applyChange(command, signal) {
         const { targetType, key, changes } = command;
         const reportProgress = (timeoutMs) => this.#startSlowWork(timeoutMs, command);
         try {
             await this.#connection.applyChange({ targetType, key, changes }, { signal, reportProgress });
-            return true;
+            return null;
         } catch (error) {
-            const wasCancelled = signal.aborted && (error === signal.reason || error.name === 'AbortError');
-            if (error instanceof AppError) {
-                command.fail(error.code);
-            } else if (!wasCancelled && !(error instanceof RequestTimeoutError)) {
-                this.#abortController.abort(error);
-            }
-            return false;
+            return error;
         } finally {
             this.#slowWorkEndsAt = 0;
         }
@@ -172,11 +171,14 @@ export class CommandQueue {
         }
         this.#slowWorkEndsAt = 0;
         this.#isPollQueued = false;
-        this.#schedulePoll(this.pendingCount > 0 ? this.#timing.confirmPollIntervalMs : this.#timing.pollIntervalMs);
+        this.#schedulePoll(this.#timing.pollIntervalMs);
+        if (this.pendingCount > 0) {
+            this.#schedulePoll(this.#timing.confirmPollIntervalMs);
+        }
     }
 
     #close() {
         clearTimeout(this.#pollTimer);
-        this.#pendingCommands.forEach((command) => command.fail('controller_timeout'));
+        this.#pendingCommands.forEach((command) => command.abandon());
     }
 }

@@ -39,10 +39,7 @@ export class PendingCommand {
 
     setDeadline(timeoutMs) {
         clearTimeout(this.#deadlineTimer);
-        this.#deadlineTimer = setTimeout(
-            () => this.#settle({ result: 'timeout', code: 'controller_timeout' }),
-            timeoutMs,
-        );
+        this.#deadlineTimer = setTimeout(() => this.#timeOut(), timeoutMs);
     }
 
     reportProgress(timeoutMs) {
@@ -83,7 +80,7 @@ export class PendingCommand {
         const isOverridden = remainingCount < Object.keys(this.changes).length;
         this.changes = remainingChanges;
         if (remainingCount === 0) {
-            this.#settle(newerCommand.outcome);
+            this.#settle(newerCommand.outcome.then((outcome) => ({ ...outcome, replaced: true })));
         } else if (isOverridden && !this.isSent) {
             this.#attemptAbortController?.abort('overridden');
         }
@@ -91,6 +88,15 @@ export class PendingCommand {
 
     confirm() {
         this.#settle({ result: 'ok', code: null });
+    }
+
+    #timeOut() {
+        this.#settle({ result: 'timeout', code: 'controller_timeout' });
+    }
+
+    /** A write that has begun may have arrived, so its result is unknown rather than a failure. */
+    abandon() {
+        this.#settle({ result: this.#attemptAbortController ? 'timeout' : 'failed', code: 'controller_timeout' });
     }
 
     fail(code) {

@@ -7,9 +7,15 @@ export function createAccountService({ database, live, rateLimits, tokens, signI
     const { Account } = database;
     const passwordLimiter = createRateLimiter(rateLimits.passwordFailuresPerEmail);
 
-    async function issueAccountToken(account) {
-        const { token } = await tokens.issueToken({ kind: 'account', accountId: account.id });
-        return { token };
+    /** Refuses if the password changed after it was checked, so that a sign-in cannot slip past a reset. */
+    function issueAccountToken({ id, passwordHash }) {
+        return database.withAccountLock(id, async (transaction) => {
+            if (!(await Account.count({ where: { id, passwordHash }, transaction }))) {
+                throw new AppError('credentials_wrong', { field: 'password' });
+            }
+            const { token } = await tokens.issueToken({ kind: 'account', accountId: id }, transaction);
+            return { token };
+        });
     }
 
     async function isPasswordCorrect(account, password) {
@@ -53,7 +59,7 @@ export function createAccountService({ database, live, rateLimits, tokens, signI
             await replacePassword(account.id, passwordHash);
         }
         await passwordLimiter.reset(email);
-        return issueAccountToken(account);
+        return issueAccountToken({ id: account.id, passwordHash });
     }
 
     async function signIn({ email, password, code }) {

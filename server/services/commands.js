@@ -12,7 +12,11 @@ export function createCommandService({ live, tasks, equipment, activity }) {
 
         async function reportOutcome(outcome) {
             emitState({ state: outcome.result, code: outcome.code });
-            await tasks.track('log a command result', activity.finishEntry(entry, { result: outcome.result }));
+            const replacedDetail = outcome.replaced && { detail: { ...entry.detail, replaced: true } };
+            await tasks.track(
+                'log a command result',
+                activity.finishEntry(entry, { result: outcome.result, ...replacedDetail }),
+            );
             return outcome;
         }
 

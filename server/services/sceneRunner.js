@@ -1,25 +1,9 @@
 import { AppError } from '../../common/AppError.js';
-import { findBodyOfKind } from './equipment/observedState.js';
+import { orderSceneItems } from './sceneOrder.js';
 
 const BODY_NAMES = { pool: 'Pool', spa: 'Spa' };
 const SUCCESS = { result: 'ok', code: null };
-
-/** Keeps the scene's order, except for the two cases in which a later item would undo an earlier one. */
-function orderItems({ status }, items) {
-    let orderedItems = items;
-    // A controller-wide theme turns on every colour light, so themes go before the switches.
-    if (status.controller.themeScope === 'controller') {
-        orderedItems = [...items.filter((item) => item.colorTheme), ...items.filter((item) => !item.colorTheme)];
-    }
-    // The pool resumes when the spa releases the shared pump, so the spa stops before the pool is set.
-    const spa = findBodyOfKind(status, 'spa');
-    const poolIndex = orderedItems.findIndex(({ targetId }) => targetId === findBodyOfKind(status, 'pool')?.id);
-    const spaOffIndex = orderedItems.findIndex(({ targetId, on }) => targetId === spa?.id && !on);
-    if (status.controller.sharedEquipment && spa?.on && poolIndex !== -1 && poolIndex < spaOffIndex) {
-        return orderedItems.with(poolIndex, orderedItems[spaOffIndex]).with(spaOffIndex, orderedItems[poolIndex]);
-    }
-    return orderedItems;
-}
+const STOPPING_VALUES = Object.entries({ heaterMode: 'off', on: false });
 
 /**
  * Circuits that already match are skipped: writes are slow, and repeating a theme power-cycles the light.
@@ -39,50 +23,71 @@ function getItemName(controller, { targetType, targetId }) {
 
 function getHeatedKinds(controller, items) {
     return items
-        .filter(({ targetType }) => targetType === 'body')
+        .filter(({ targetType, on }) => targetType === 'body' && on)
         .map((item) => ({ item, body: controller.findTarget('body', item.targetId) }))
-        .filter(({ item, body }) => (item.heaterMode ?? (item.on ? body.heaterMode : 'off')) !== 'off')
+        .filter(({ item, body }) => (item.heaterMode ?? body.heaterMode) !== 'off')
         .map(({ body }) => body.kind);
 }
 
-export function createSceneRunner({ activity }) {
-    // Two scenes that overlap in time must not interleave on one target, so the newer run takes it over.
-    const newestRunByTargetId = new Map();
-
-    /** Resolves to `{ outcome }` once the item is sent, so that the next item need not wait for its confirmation. */
-    async function sendItem(controller, { targetType, targetId, ...values }, origin) {
-        try {
-            const change = controller.prepareChange(targetType, targetId, values);
-            if (isAlreadyApplied(controller, change)) {
-                return { outcome: SUCCESS };
-            }
-            const { sent, outcome } = controller.submitChange(change, { origin });
-            await sent;
-            return { outcome };
-        } catch (error) {
-            if (!(error instanceof AppError)) {
-                throw error;
-            }
-            return { outcome: { result: 'failed', code: error.code } };
+/** Resolves to `{ outcome }` once the item is sent, so that the next need not wait for its confirmation. */
+async function submitItem(controller, { targetType, targetId, ...values }, origin) {
+    try {
+        const change = controller.prepareChange(targetType, targetId, values);
+        if (isAlreadyApplied(controller, change)) {
+            return { outcome: SUCCESS };
         }
+        const { sent, outcome } = controller.submitChange(change, { origin });
+        await sent;
+        return { outcome };
+    } catch (error) {
+        if (!(error instanceof AppError)) {
+            throw error;
+        }
+        return { outcome: { result: 'failed', code: error.code }, isRefused: true };
+    }
+}
+
+/** One refused value fails the item, but must not keep the item's other values from stopping a heater. */
+async function sendItem(controller, item, origin) {
+    const submission = await submitItem(controller, item, origin);
+    const { targetType, targetId } = item;
+    for (const [field, value] of submission.isRefused ? STOPPING_VALUES : []) {
+        if (item[field] === value) {
+            await submitItem(controller, { targetType, targetId, [field]: value }, origin);
+        }
+    }
+    return submission;
+}
+
+export function createSceneRunner({ activity, equipment }) {
+    // Items that running scenes have yet to send. The newest request for a target has the last word.
+    const waitingStepsByTargetId = new Map();
+
+    function addWaitingStep(item) {
+        const step = { item };
+        step.outcome = new Promise((resolve) => {
+            step.resolveOutcome = resolve;
+        });
+        waitingStepsByTargetId.get(item.targetId)?.resolveOutcome(step.outcome);
+        waitingStepsByTargetId.set(item.targetId, step);
+        return step;
     }
 
     async function sendItems(controller, items, origin) {
-        const run = Symbol('scene run');
-        const ownsTarget = ({ targetId }) => newestRunByTargetId.get(targetId) === run;
-        items.forEach(({ targetId }) => newestRunByTargetId.set(targetId, run));
-        const outcomes = [];
-        for (const item of items) {
-            outcomes.push(ownsTarget(item) ? (await sendItem(controller, item, origin)).outcome : SUCCESS);
+        const steps = items.map(addWaitingStep);
+        for (const step of steps) {
+            if (waitingStepsByTargetId.get(step.item.targetId) === step) {
+                waitingStepsByTargetId.delete(step.item.targetId);
+                step.resolveOutcome((await sendItem(controller, step.item, origin)).outcome);
+            }
         }
-        items.filter(ownsTarget).forEach(({ targetId }) => newestRunByTargetId.delete(targetId));
-        return Promise.all(outcomes);
+        return Promise.all(steps.map(({ outcome }) => outcome));
     }
 
     async function runScene(controller, scene, origin) {
         const detail = { name: scene.name, heatedKinds: getHeatedKinds(controller, scene.items), failedNames: [] };
         const entry = await activity.addEntry(controller, { origin, action: 'scene.run', detail });
-        const items = orderItems(controller, scene.items);
+        const items = orderSceneItems(scene.items, controller.status);
         const outcomes = await sendItems(controller, items, origin);
         const failedNames = items
             .filter((_, index) => outcomes[index].result !== 'ok')
@@ -92,6 +97,13 @@ export function createSceneRunner({ activity }) {
         const code = outcomes.find((outcome) => outcome.code)?.code ?? null;
         return { result, code, itemCount: items.length, failedCount: failedNames.length, failedNames };
     }
+
+    equipment.events.on('command', (_controller, { target, changes }, { source }) => {
+        const step = waitingStepsByTargetId.get(target.id);
+        if (step && source !== 'schedule') {
+            step.item = { ...step.item, ...changes };
+        }
+    });
 
     return { runScene };
 }

@@ -9,9 +9,10 @@ export class ChangeAttribution {
 
     /** Remembers a command while it is pending. An unconfirmed one may still take effect shortly after it settles. */
     trackCommand({ targetType, key, changes, origin }, outcome) {
-        const command = { targetType, key, changes, origin, expiresAt: Infinity };
+        const command = { targetType, key, changes, origin, isPending: true, expiresAt: Infinity };
         this.#commands.add(command);
         outcome.then(({ result }) => {
+            command.isPending = false;
             command.expiresAt = performance.now() + LATE_CONFIRMATION_MS;
             if (result === 'ok') {
                 this.#commands.delete(command);
@@ -39,20 +40,21 @@ export class ChangeAttribution {
                 .filter((field) => target[field] !== previousTarget[field])
                 .filter((field) => target[field] !== null && previousTarget[field] !== null)
                 .filter((field) => !(field === 'on' && target.kind === sideEffectKind))
-                .filter((field) => !this.#isExplained({ targetType, target, field, themeScope: snapshot.themeScope }));
+                .filter((field) => !this.findCause({ targetType, target, field, themeScope: snapshot.themeScope }));
             const changes = Object.fromEntries(fields.map((field) => [field, target[field]]));
             return fields.length > 0 ? [{ targetType, key: target.key, changes }] : [];
         });
     }
 
-    #isExplained({ targetType, target, field, themeScope }) {
-        return this.#getCommands().some(({ changes, expiresAt, ...command }) => {
+    /** Returns the newest command that explains the present value of `field`. */
+    findCause({ targetType, target, field, themeScope }) {
+        return this.#getCommands().findLast(({ changes, isPending, ...command }) => {
             const isSharedTheme = themeScope === 'controller' && target.supportsColor && 'colorTheme' in changes;
             if (!isSharedTheme && (command.targetType !== targetType || command.key !== target.key)) {
                 return false;
             }
             // A menu walk passes through other heater values on its way.
-            const isHeaterChangePending = expiresAt === Infinity && ('setpoint' in changes || 'heaterMode' in changes);
+            const isHeaterChangePending = isPending && ('setpoint' in changes || 'heaterMode' in changes);
             return changes[field] === target[field] || (isHeaterChangePending && field !== 'on');
         });
     }

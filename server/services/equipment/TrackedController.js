@@ -118,6 +118,10 @@ export class TrackedController {
         this.#isRegistering = true;
         try {
             await this.inventory.registerEquipment(snapshot);
+        } catch (error) {
+            // No snapshot can be applied until this succeeds, so the old values must not look live.
+            this.#handleOffline('syncing');
+            throw error;
         } finally {
             this.#isRegistering = false;
         }
@@ -127,16 +131,17 @@ export class TrackedController {
     #observeSnapshot(snapshot) {
         const { clock, events, readingDelayMs } = this.#dependencies;
         const now = clock.now();
-        const findBodyCommand = (key) => this.#attribution.findCommand('body', key);
-        const requestedPoolOn = findBodyCommand(findBodyOfKind(snapshot, 'pool')?.key)?.changes.on;
+        const poolCommand = this.#attribution.findCommand('body', findBodyOfKind(snapshot, 'pool')?.key);
+        const requestedPoolOn = poolCommand?.isPending ? poolCommand.changes.on : undefined;
         const { sideEffectKind, ...pumpState } = trackSharedPump(this.state, snapshot, { now, requestedPoolOn });
         const externalChanges = this.#attribution.findExternalChanges(this.state, snapshot, {
             sideEffectKind,
             // Circuit states are saved lazily, so after a restart the stored ones may be out of date.
             includeCircuits: this.#hasObservedSnapshot,
         });
-        const getChangeOrigin = (key) => findBodyCommand(key)?.origin ?? CONTROLLER_ORIGIN;
-        this.state = { ...applySnapshot(this.state, snapshot, { now, readingDelayMs, getChangeOrigin }), ...pumpState };
+        const getChangeOrigin = (body, fields) => this.#getChangeOrigin(body, fields);
+        const context = { now, readingDelayMs, sideEffectKind, getChangeOrigin };
+        this.state = { ...applySnapshot(this.state, snapshot, context), ...pumpState };
         this.#hasObservedSnapshot = true;
         this.#connection = { online: true, offlineReason: null, route: this.session.route };
         this.publishStatus();
@@ -144,6 +149,11 @@ export class TrackedController {
             const target = this.findTarget(targetType, this.inventory.getRow(targetType, key).id);
             events.emit('externalChange', this, { targetType, target, changes });
         }
+    }
+
+    #getChangeOrigin(body, fields) {
+        const causes = fields.map((field) => this.#attribution.findCause({ targetType: 'body', target: body, field }));
+        return causes.find(Boolean)?.origin ?? CONTROLLER_ORIGIN;
     }
 
     #handleOffline(offlineReason) {

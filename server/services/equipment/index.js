@@ -12,6 +12,7 @@ export function createEquipmentService({ database, clock, live, tasks, logger, s
     const events = new EventEmitter().setMaxListeners(0);
     const controllersById = new Map();
     const controllersByAccountId = new Map();
+    const pendingOutcomes = new Set();
     const stateStore = createStateStore(database.sequelize);
     const saveState = (controller) => tasks.track('save controller state', stateStore.saveController(controller));
 
@@ -35,6 +36,9 @@ export function createEquipmentService({ database, clock, live, tasks, logger, s
 
     /** Starts a session with the controller's stored settings, replacing any earlier one. */
     function connectController(controller) {
+        if (!controllersById.has(controller.id)) {
+            throw new AppError('not_found');
+        }
         const { family, address, encryptedPassword, options, driverMemory } = controller.record;
         const session = new ControllerSession({
             driver: getDriver(family, address),
@@ -119,6 +123,10 @@ export function createEquipmentService({ database, clock, live, tasks, logger, s
     }
 
     events.on('status', publishStatus);
+    events.on('command', (_controller, _change, _origin, outcome) => {
+        pendingOutcomes.add(outcome);
+        outcome.then(() => pendingOutcomes.delete(outcome));
+    });
 
     return {
         events,
@@ -135,6 +143,7 @@ export function createEquipmentService({ database, clock, live, tasks, logger, s
         getTarget,
         saveState: stateStore.saveController,
         saveAllStates: stateStore.saveAll,
+        waitForPendingCommands: () => Promise.all(pendingOutcomes),
         connectAll: () => controllersById.forEach(connectController),
         disconnectAll: () => controllersById.forEach((controller) => controller.session?.stop()),
     };

@@ -13,15 +13,23 @@ function getWaterReading(previousBody, body, { now, readingDelayMs }) {
     };
 }
 
-function getHeatCause(previousBody, body, { now, getChangeOrigin }) {
-    if (!body.on || (body.heaterMode ?? 'off') === 'off') {
-        return null;
+function isHeatEnabled(body) {
+    return body.on && (body.heaterMode ?? 'off') !== 'off';
+}
+
+/** The cause is whoever last changed a value that lets the heater fire. A pool that resumes keeps its earlier cause. */
+function getHeatCause(previousBody, body, { now, sideEffectKind, getChangeOrigin }) {
+    const earlierCause = previousBody?.heatCause ?? (sideEffectKind === body.kind ? previousBody?.lastHeatCause : null);
+    const hasChangedByField = {
+        on: !earlierCause && !previousBody?.on,
+        heaterMode: previousBody?.heaterMode !== body.heaterMode,
+        setpoint: !previousBody?.heating && body.setpoint > (previousBody?.setpoint ?? Infinity),
+    };
+    const changedFields = Object.keys(hasChangedByField).filter((field) => hasChangedByField[field]);
+    if (earlierCause && changedFields.length === 0) {
+        return earlierCause;
     }
-    const isSetpointRaised = !previousBody?.heating && body.setpoint > (previousBody?.setpoint ?? Infinity);
-    if (previousBody?.heatCause && previousBody.heaterMode === body.heaterMode && !isSetpointRaised) {
-        return previousBody.heatCause;
-    }
-    const { actor, source } = getChangeOrigin(body.key);
+    const { actor, source } = getChangeOrigin(body, changedFields);
     return { actor, source, at: now };
 }
 
@@ -54,15 +62,13 @@ export function findBodyOfKind(state, kind) {
     return state.bodies.find((body) => body.kind === kind && !body.missing);
 }
 
-/** `context` holds `now`, `readingDelayMs` and `getChangeOrigin(bodyKey)`. */
+/** `context` holds `now`, `readingDelayMs`, `sideEffectKind` and `getChangeOrigin(body, changedFields)`. */
 export function applySnapshot(previousState, snapshot, context) {
     const bodies = snapshot.bodies.map((body) => {
         const previousBody = previousState.bodies.find(({ key }) => key === body.key);
-        return {
-            ...body,
-            ...getWaterReading(previousBody, body, context),
-            heatCause: getHeatCause(previousBody, body, context),
-        };
+        const heatCause = isHeatEnabled(body) ? getHeatCause(previousBody, body, context) : null;
+        const lastHeatCause = heatCause ?? previousBody?.lastHeatCause ?? null;
+        return { ...body, ...getWaterReading(previousBody, body, context), heatCause, lastHeatCause };
     });
     return {
         ...snapshot,

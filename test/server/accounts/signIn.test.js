@@ -114,3 +114,13 @@ test('signing out ends the token', async () => {
     await owner.api.post('/auth/sign-out');
     assert.equal(await getAccountStatus(owner.token), 401);
 });
+
+test('sign-ins with the old password that overlap a reset leave no working token', async () => {
+    const { email, password } = await stack.createOwner();
+    const resetRequest = await requestCode(email);
+    const [, ...signIns] = await Promise.all([
+        anonymous.post('/auth/reset', resetRequest),
+        ...Array.from({ length: 9 }, () => signIn({ email, password })),
+    ]);
+    assert.deepEqual(await Promise.all(signIns.map(({ body }) => getAccountStatus(body.token))), Array(9).fill(401));
+});

@@ -82,3 +82,11 @@ test("a kiosk session cannot command the account's other controller", async () =
     const response = await (await kiosk.unlock()).send('POST', '/commands', { targetType: 'body', targetId, on: true });
     assertApiError(response, { status: 404 });
 });
+
+test('a clean shutdown lets a command in progress finish', async () => {
+    const household = await stack.createHousehold();
+    household.pool.simulator.faults.responseDelayMs = 100;
+    await sendToSpa(household, { on: true });
+    await stack.restartServer();
+    assert.equal((await household.owner.api.get('/activity')).at(-1).result, 'ok');
+});

@@ -100,3 +100,13 @@ test('an owner session lists controllers without their addresses', async () => {
     const [controller] = await (await kiosk.unlock()).get('/controllers');
     assertIncludes(controller, { id: pool.id, online: true, address: undefined });
 });
+
+test('an edit in parallel with the removal leaves no connection open', async () => {
+    const { owner, pool } = await stack.createHousehold();
+    const path = `/controllers/${pool.id}`;
+    await Promise.all([
+        owner.api.send('PATCH', path, { password: 'new', acceptNewDevice: true }),
+        owner.api.delete(path),
+    ]);
+    assert.equal(await waitUntil(() => pool.simulator.getConnectionCount() === 0), true);
+});

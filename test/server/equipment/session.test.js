@@ -9,6 +9,7 @@ import { waitUntil } from '../../support/waitUntil.js';
 
 const TIMING = { connectTimeoutMs: 10_000, pollIntervalMs: 60_000, confirmPollIntervalMs: 5, maxPollFailures: 1 };
 const OK = { result: 'ok', code: null };
+const REPLACED = { ...OK, replaced: true };
 
 /** Starts a session on a driver whose every write waits until the test calls its `finish` or `reject`. */
 async function startScriptedSession(context, timingOverrides) {
@@ -76,7 +77,7 @@ test('quick setpoint changes write only the last value, and all share its outcom
     ];
     writes[0].finish();
     (await waitForWrite(1)).finish();
-    assert.deepEqual(await Promise.all(outcomes), [OK, OK, OK, OK]);
+    assert.deepEqual(await Promise.all(outcomes), [OK, REPLACED, REPLACED, OK]);
     assert.deepEqual(
         writes.map(({ changes }) => changes),
         [{ on: true }, { setpoint: 93 }],

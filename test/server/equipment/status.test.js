@@ -78,3 +78,13 @@ test('a patch holds only what changed', async () => {
     const patch = await phoneLive.waitForEvent('status:patch');
     assert.deepEqual(patch, { controllerId: pool.id, circuits: [await pool.getCircuit('Waterfall')] });
 });
+
+test('an unconfirmed command for another value is not the cause of heat lit at the panel', async () => {
+    const { owner, pool } = await stack.createHousehold();
+    pool.model.setBody('spa', { heaterMode: 'heater' });
+    const { id: targetId } = await pool.waitForBody('spa', ({ heaterMode }) => heaterMode === 'heater');
+    pool.simulator.faults.dropCommands = true;
+    await owner.api.post('/commands', { targetType: 'body', targetId, setpoint: 90 });
+    pool.model.setBody('spa', { on: true });
+    assert.equal((await pool.waitForBody('spa', ({ heating }) => heating)).heatCause.source, 'controller');
+});

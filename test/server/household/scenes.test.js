@@ -144,3 +144,33 @@ test("a kiosk lists only its own controller's scenes", async () => {
         ['Here'],
     );
 });
+
+test("a person's command overrides the item that a running scene has yet to send", async () => {
+    const { owner, pool } = await stack.createHousehold();
+    const spaOffCommand = await buildBodyItem(pool, 'spa', { on: false });
+    pool.simulator.faults.responseDelayMs = 200;
+    const run = runItems(owner, [
+        buildCircuitItem(pool, 'Waterfall'),
+        buildBodyItem(pool, 'spa', { heaterMode: 'heater' }),
+    ]);
+    await waitUntil(() => pool.model.getCircuit('Waterfall').on);
+    await Promise.all([run, owner.api.post('/commands', spaOffCommand)]);
+    await waitUntil(async () => (await owner.api.get('/activity')).every(({ result }) => result));
+    assert.equal(pool.model.getBody('spa').on, false);
+});
+
+test('an all-off scene stops the heater of a pool that freeze protection keeps running', async () => {
+    const { owner, pool } = await stack.createHousehold({ model: { airTemp: 30 } });
+    pool.model.setBody('pool', { heaterMode: 'heater' });
+    await pool.waitForBody('pool', ({ heating }) => heating);
+    const outcome = await runItems(owner, [buildBodyItem(pool, 'pool', { on: false, heaterMode: 'off' })]);
+    assert.deepEqual([outcome.code, pool.model.isHeating('pool')], ['freeze_protection', false]);
+});
+
+test('a scene moves a heating ProLogic from pool to spa without a heater cool-down', async () => {
+    const { owner, pool } = await stack.createHousehold({ family: 'familyB_legacy', quirks: { coolDownMs: 600_000 } });
+    pool.model.setBody('pool', { on: true, heaterMode: 'heater' });
+    await pool.waitForBody('pool', ({ heating }) => heating);
+    const outcome = await runItems(owner, [buildBodyItem(pool, 'pool', { on: false }), buildBodyItem(pool, 'spa')]);
+    assertIncludes(outcome, { result: 'ok' });
+});

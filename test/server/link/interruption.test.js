@@ -20,7 +20,7 @@ async function reconnectAndDrain(household) {
 }
 
 for (const family of CONTROLLER_FAMILIES) {
-    test(`${family}: a command cut short fails and is not sent again`, async () => {
+    test(`${family}: a command cut short times out and is not sent again`, async () => {
         const household = await stack.createLinkedHousehold({ family });
         const { owner, pool, tablet } = household;
         const phone = await stack.connectLive(owner.token);
@@ -29,7 +29,7 @@ for (const family of CONTROLLER_FAMILIES) {
         await owner.api.post('/commands', { targetType: 'circuit', targetId: id, on: true });
 
         tablet.disconnect();
-        await phone.waitForEvent('command', ({ state }) => state === 'failed');
+        await phone.waitForEvent('command', ({ state }) => state === 'timeout');
         await waitUntil(() => pool.simulator.getConnectionCount() === 0);
         pool.simulator.faults.dropCommands = false;
         await reconnectAndDrain(household);
@@ -55,7 +55,7 @@ test('a ProLogic toggle whose effect was never seen is not pressed again', async
     const waterfallKey = pool.simulator.panel.outputs[pool.model.circuits.indexOf(pool.model.getCircuit('Waterfall'))];
     cutLinkAtKey(household, (key) => key === waterfallKey);
 
-    assert.equal(await switchCircuitOn(household, 'Waterfall'), 'failed');
+    assert.equal(await switchCircuitOn(household, 'Waterfall'), 'timeout');
     await reconnectAndDrain(household);
 
     assert.equal(countPresses(pool, waterfallKey), 1);
@@ -69,7 +69,7 @@ test('a ProLogic menu walk that is cut short is not resumed', async () => {
     cutLinkAtKey(household, () => countPresses(pool, 'plus', 'minus') === 3);
 
     const command = { targetType: 'body', targetId: id, heaterMode: 'heater', setpoint: 80 };
-    assert.equal((await stack.runCommand(owner, command)).state, 'failed');
+    assert.equal((await stack.runCommand(owner, command)).state, 'timeout');
     await reconnectAndDrain(household);
 
     assert.equal(countPresses(pool, 'plus', 'minus'), 3);

@@ -95,7 +95,8 @@ test('a setpoint is clamped to the limits of its body', async (t) => {
 test('rapid setpoint steps are merged into one write', async (t) => {
     const system = await startSystem(t);
     const outcomes = [85, 86, 87].map((setpoint) => system.submitChange('pool', { setpoint }).outcome);
-    assert.deepEqual(await Promise.all(outcomes), [CONFIRMED, CONFIRMED, CONFIRMED]);
+    const replaced = { ...CONFIRMED, replaced: true };
+    assert.deepEqual(await Promise.all(outcomes), [replaced, replaced, CONFIRMED]);
     assert.deepEqual(system.getWrittenValues('SetUIHeaterCmd'), [87]);
 });
 

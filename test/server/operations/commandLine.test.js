@@ -89,3 +89,10 @@ test('a SECRET_KEY other than the one that hashed the PINs stops the server', as
         /SECRET_KEY is invalid/,
     );
 });
+
+test('a standby with another SECRET_KEY stops at once, not at its takeover', async () => {
+    assertOneLineFailure(
+        await runServerCommand('start', [], { ...stack.environment, SECRET_KEY: 'x'.repeat(32) }),
+        /SECRET_KEY is invalid/,
+    );
+});

@@ -144,7 +144,7 @@ for (const link of LINKS) {
                 simulator.powerOff();
                 return 0;
             });
-            assert.equal((await switchCircuit('lights', true)).result, 'failed');
+            assert.equal((await switchCircuit('lights', true)).result, 'timeout');
             await simulator.powerOn();
             await waitForPolls();
             assert.deepEqual(panel.pressedKeys, ['lights']);
@@ -158,7 +158,7 @@ for (const link of LINKS) {
             interceptPress(panel, 'minus', 3, () => {
                 simulator.powerOff();
             });
-            assert.equal((await changeBody('spa', { setpoint: 90 })).result, 'failed');
+            assert.equal((await changeBody('spa', { setpoint: 90 })).result, 'timeout');
             await simulator.powerOn();
             await waitForSetpoints();
             assert.equal(getBody('spa').setpoint, 97);

@@ -133,7 +133,7 @@ test('a replaced command stops stepping and leaves the menu before its successor
     interceptPress(panel, 'plus', 1, () => {
         changeBody('spa', { setpoint: 99 });
     });
-    assert.deepEqual(await changeBody('spa', { setpoint: 104 }), OK);
+    assert.deepEqual(await changeBody('spa', { setpoint: 104 }), { ...OK, replaced: true });
     const exitKeys = 'menu menu menu menu right';
     assert.equal(panel.pressedKeys.join(' '), `menu right plus ${exitKeys} menu right minus minus ${exitKeys}`);
 });

@@ -53,7 +53,7 @@ test('a command that replaces another waits for the effect of its press', async 
         setTimeout(() => panel.pressKey('lights'), 60);
         return 0;
     });
-    assert.deepEqual(await switchCircuit('lights', true), OK);
+    assert.deepEqual(await switchCircuit('lights', true), { ...OK, replaced: true });
     assert.deepEqual(panel.pressedKeys, ['lights', 'lights']);
     assert.equal(model.circuits[0].on, false);
 });
