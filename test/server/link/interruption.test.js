@@ -20,7 +20,7 @@ async function reconnectAndDrain(household) {
 }
 
 for (const family of CONTROLLER_FAMILIES) {
-    test(`${family}: a command cut short times out and is not sent again`, async () => {
+    test(`${family}: a command cut short is reported as unanswered and is not sent again`, async () => {
         const household = await stack.createLinkedHousehold({ family });
         const { owner, pool, tablet } = household;
         const phone = await stack.connectLive(owner.token);
@@ -29,7 +29,7 @@ for (const family of CONTROLLER_FAMILIES) {
         await owner.api.post('/commands', { targetType: 'circuit', targetId: id, on: true });
 
         tablet.disconnect();
-        await phone.waitForEvent('command', ({ state }) => state === 'timeout');
+        await phone.waitForEvent('command', ({ code }) => code === 'controller_timeout');
         await waitUntil(() => pool.simulator.getConnectionCount() === 0);
         pool.simulator.faults.dropCommands = false;
         await reconnectAndDrain(household);
