@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { createActivityStore } from './activityStore.js';
 import { createRateLimiter } from './rateLimits.js';
 import { formatZonedTime } from './zonedTime.js';
 
@@ -27,23 +28,21 @@ function isHeatRelated(action, detail) {
 
 export function createActivityService({ database, clock, live, tasks, rateLimits, equipment }) {
     const { CommandLog } = database;
+    const store = createActivityStore(database.sequelize);
     const externalChangeLimiter = createRateLimiter(rateLimits.loggedChangesPerController);
 
     /** Stores an entry for `controller` (`id, accountId`). Leave `result` out while unconfirmed, then call finishEntry. */
     async function addEntry(controller, { origin, action, detail, result = null }) {
-        const entry = await CommandLog.create(
-            {
-                ...origin,
-                accountId: controller.accountId,
-                controllerId: controller.id,
-                action,
-                detail,
-                affectsHeat: isHeatRelated(action, detail),
-                result,
-                at: clock.now(),
-            },
-            { validate: false, returning: ['id'] },
-        );
+        const entry = await store.insertEntry({
+            ...origin,
+            accountId: controller.accountId,
+            controllerId: controller.id,
+            action,
+            detail,
+            affectsHeat: isHeatRelated(action, detail),
+            result,
+            at: new Date(clock.now()),
+        });
         if (result) {
             live.announceChange(entry.accountId, 'activity');
         }
@@ -52,7 +51,7 @@ export function createActivityService({ database, clock, live, tasks, rateLimits
 
     /** `changes` holds `result`, and optionally a new `detail`. */
     async function finishEntry(entry, changes) {
-        await entry.update(changes, { validate: false });
+        await store.saveResult({ ...entry, ...changes });
         live.announceChange(entry.accountId, 'activity');
     }
 

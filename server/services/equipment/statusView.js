@@ -1,17 +1,28 @@
 import { isDeepStrictEqual } from 'node:util';
-import { IANAZone } from 'luxon';
-import { formatZonedTime } from '../zonedTime.js';
+import { formatZonedTime, getUtcOffsetMinutes } from '../zonedTime.js';
 import { findBodyOfKind } from './observedState.js';
 
 function buildControllerView({ record, state, connection, now }) {
     const { id, accountId, family, name, timeZone } = record;
-    const { model, tempUnit, airTemp, serviceMode, freezeProtection, sharedEquipment, themeScope, notice } = state;
     return {
-        ...{ id, accountId, family, name, timeZone },
-        ...{ model, tempUnit, airTemp, serviceMode, freezeProtection, sharedEquipment, themeScope, notice },
-        ...connection,
-        utcOffsetMinutes: IANAZone.create(timeZone).offset(now),
+        id,
+        accountId,
+        family,
+        name,
+        timeZone,
+        utcOffsetMinutes: getUtcOffsetMinutes(now, timeZone),
+        online: connection.online,
+        offlineReason: connection.offlineReason,
+        route: connection.route,
         lastSeenAt: formatZonedTime(state.lastSeenAt, timeZone),
+        model: state.model,
+        tempUnit: state.tempUnit,
+        airTemp: state.airTemp,
+        serviceMode: state.serviceMode,
+        freezeProtection: state.freezeProtection,
+        sharedEquipment: state.sharedEquipment,
+        themeScope: state.themeScope,
+        notice: state.notice,
     };
 }
 
@@ -75,9 +86,12 @@ export function hasSameEquipment(previousStatus, status) {
 }
 
 // These two times advance with every poll. They matter only once `online` or `waterTempLive` changes too.
+const POLL_TIME_FIELDS = ['lastSeenAt', 'waterTempAt'];
+
 function hasChanged(previousView, view) {
-    const ignoredTimes = { lastSeenAt: null, waterTempAt: null };
-    return !isDeepStrictEqual({ ...previousView, ...ignoredTimes }, { ...view, ...ignoredTimes });
+    return Object.keys(view).some(
+        (field) => !POLL_TIME_FIELDS.includes(field) && !isDeepStrictEqual(previousView[field], view[field]),
+    );
 }
 
 /** Returns the objects that differ between two statuses with the same equipment, or null if none does. */

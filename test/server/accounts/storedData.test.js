@@ -18,7 +18,7 @@ async function readAllRows() {
 }
 
 /** Uses every kind of secret once, and returns a pattern that matches any of them. */
-async function useSecrets() {
+async function exerciseSecrets() {
     const password = 'gateway-secret';
     const owner = await stack.createOwner();
     const pool = await stack.addPool(owner, { family: 'familyA_gateway', password, quirks: { password } });
@@ -32,12 +32,12 @@ async function useSecrets() {
 }
 
 test('the database holds no password, PIN, code or token in clear', async () => {
-    const secretPattern = await useSecrets();
+    const secretPattern = await exerciseSecrets();
     assert.doesNotMatch(JSON.stringify(await readAllRows()), secretPattern);
 });
 
 test('the log holds requests but no password, PIN, code or token', async () => {
-    const secretPattern = await useSecrets();
+    const secretPattern = await exerciseSecrets();
     assert.match(logLines.join(''), /"path":"\/kiosk\/pin"/);
     assert.doesNotMatch(logLines.join(''), secretPattern);
 });
