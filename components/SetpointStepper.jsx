@@ -1,6 +1,7 @@
 import { clampSetpoint, stepSetpoint } from '../common/temperature';
 import { DEFAULT_SETPOINTS } from '../constants/setpoints';
 import { usePool } from '../hooks/pool';
+import { t } from '../locales';
 import { formatSetpoint } from '../utils/temperatureText';
 import Stepper from './Stepper';
 
@@ -18,5 +19,6 @@ export default function SetpointStepper({ label, value, body, controllerUnit, di
         }
     }
 
-    return <Stepper label={label} text={formatSetpoint(value, displayUnit)} disabled={disabled} onStep={handleStep} />;
+    const text = value === null ? t('equipment.noSetpoint') : formatSetpoint(value, displayUnit);
+    return <Stepper label={label} text={text} disabled={disabled} onStep={handleStep} />;
 }

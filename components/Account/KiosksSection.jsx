@@ -1,5 +1,6 @@
 import { TabletIcon } from '../../constants/icons';
 import { COLORS } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/connection';
 import { useControllers } from '../../hooks/controllers';
 import { useEditor } from '../../hooks/editor';
 import { useKiosks } from '../../hooks/kiosks';
@@ -23,6 +24,7 @@ function describePresence({ online, lastSeenAt }) {
 export default function KiosksSection() {
     const kiosksQuery = useKiosks();
     const { data: controllers = [] } = useControllers();
+    const isOffline = useIsOffline();
     const editor = useEditor(kiosksQuery.data);
 
     function renderKiosk(kiosk) {
@@ -31,8 +33,9 @@ export default function KiosksSection() {
             <ListRow
                 key={kiosk.id}
                 icon={TabletIcon}
-                accent={kiosk.online ? COLORS.success : null}
+                accent={kiosk.online && !isOffline ? COLORS.success : null}
                 title={kiosk.name}
+                disabled={isOffline}
                 subtitle={joinParts(controller?.name, describePresence(kiosk))}
                 onPress={() => editor.open(kiosk)}
             />

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
-import { ControllerIcon, PlusIcon } from '../../constants/icons';
-import { COLORS } from '../../constants/theme';
+import { PlusIcon } from '../../constants/icons';
 import { useControllers } from '../../hooks/controllers';
 import { useEditor } from '../../hooks/editor';
 import { t } from '../../locales';
-import { describeController } from '../../utils/equipmentText';
 import Button from '../Button';
 import FormDialog from '../Form/FormDialog';
-import ListRow from '../ListRow';
 import SystemForm from '../PoolSystems/SystemForm';
+import SystemRow from '../PoolSystems/SystemRow';
 import QueryState from '../QueryState';
 import Section from '../Section';
 
@@ -17,14 +15,7 @@ export default function SystemsSection() {
     const editor = useEditor(controllersQuery.data);
 
     const renderController = (controller) => (
-        <ListRow
-            key={controller.id}
-            icon={ControllerIcon}
-            accent={controller.online ? COLORS.success : null}
-            title={controller.name}
-            subtitle={describeController(controller)}
-            onPress={() => editor.open(controller)}
-        />
+        <SystemRow key={controller.id} controller={controller} onPress={() => editor.open(controller)} />
     );
 
     return (

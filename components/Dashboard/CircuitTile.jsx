@@ -8,7 +8,7 @@ import ItemSummary from '../ItemSummary';
 import Touchable from '../Touchable';
 import ThemeButton from './ThemeButton';
 
-function CircuitTile({ reportedCircuit, isLive, canControl, isLarge }) {
+function CircuitTile({ reportedCircuit, isLive, canControl, isLarge, hasIcon }) {
     const circuit = useOptimisticTarget(reportedCircuit);
     const { icon, accent } = getCircuitAppearance(circuit);
     const activeAccent = isLive && circuit.on ? accent : null;
@@ -24,7 +24,7 @@ function CircuitTile({ reportedCircuit, isLive, canControl, isLarge }) {
                 style={styles.switch}
             >
                 <ItemSummary
-                    icon={icon}
+                    icon={hasIcon && icon}
                     accent={activeAccent}
                     title={circuit.name}
                     subtitle={describeCircuitState(circuit)}

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: SPACING.md,
     },
-    message: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+    message: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 });

@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import { ControllerIcon, PhoneIcon } from '../../constants/icons';
+import { PhoneIcon } from '../../constants/icons';
 import { COLORS } from '../../constants/theme';
 import { useControllers } from '../../hooks/controllers';
 import { linkKiosk } from '../../hooks/kiosk';
 import { signOutAccount } from '../../hooks/session';
 import { t } from '../../locales';
-import { describeController } from '../../utils/equipmentText';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
-import ListRow from '../ListRow';
 import NewPinDialog from '../PinPad/NewPinDialog';
+import SystemRow from '../PoolSystems/SystemRow';
 import QueryState from '../QueryState';
 import Text from '../Text';
 import OnboardingScreen from './OnboardingScreen';
@@ -35,12 +34,9 @@ export default function SystemLinkScreen() {
             <>
                 <Text tone="muted">{t('link.message')}</Text>
                 {controllers.map((controller) => (
-                    <ListRow
+                    <SystemRow
                         key={controller.id}
-                        icon={ControllerIcon}
-                        accent={controller.online ? COLORS.success : null}
-                        title={controller.name}
-                        subtitle={describeController(controller)}
+                        controller={controller}
                         onPress={() => setControllerId(controller.id)}
                     />
                 ))}

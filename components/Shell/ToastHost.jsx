@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorIcon, InfoIcon, SuccessIcon } from '../../constants/icons';
 import { COLORS, RADII, SPACING, TAB_BAR_HEIGHT } from '../../constants/theme';
 import { usePushAlerts } from '../../hooks/alerts';
 import { useAnnouncement } from '../../hooks/announcement';
+import { useHasOpenDialog } from '../../hooks/dialogStack';
 import { dismissToast, useToast } from '../../hooks/feedback';
 import { useIsSignedInPhone } from '../../hooks/session';
 import Text from '../Text';
@@ -16,7 +18,10 @@ const TONES = {
 
 export default function ToastHost() {
     const toast = useToast();
-    const isAboveTabBar = useIsSignedInPhone();
+    const isPhone = useIsSignedInPhone();
+    const insets = useSafeAreaInsets();
+    // A sheet and its keyboard occupy the bottom of a phone.
+    const isAtTop = useHasOpenDialog() && isPhone;
     usePushAlerts();
     useAnnouncement(toast?.message);
 
@@ -25,7 +30,7 @@ export default function ToastHost() {
     }
     const { Icon, color, durationMs } = TONES[toast.tone];
     return (
-        <View style={[styles.host, isAboveTabBar && styles.aboveTabBar]}>
+        <View style={[styles.host, isPhone && styles.aboveTabBar]}>
             <Snackbar
                 key={toast.id}
                 visible
@@ -33,6 +38,7 @@ export default function ToastHost() {
                 pointerEvents="none"
                 duration={durationMs}
                 onDismiss={dismissToast}
+                wrapperStyle={isAtTop && { top: insets.top }}
                 style={styles.toast}
             >
                 <View style={styles.content}>
@@ -49,13 +55,12 @@ const styles = StyleSheet.create({
         position: 'absolute',
         top: 0,
         bottom: SPACING.lg,
-        width: '100%',
-        maxWidth: 520,
-        alignSelf: 'center',
+        left: SPACING.lg,
+        right: SPACING.lg,
         pointerEvents: 'none',
     },
     aboveTabBar: { bottom: TAB_BAR_HEIGHT + SPACING.lg },
-    toast: { borderRadius: RADII.tile, marginHorizontal: SPACING.lg },
+    toast: { width: '100%', maxWidth: 520, alignSelf: 'center', borderRadius: RADII.tile },
     content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     message: { flex: 1 },
 });

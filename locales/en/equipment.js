@@ -10,6 +10,7 @@ export const equipment = {
     lastKnown: 'Last known',
     measuring: 'Measuring…',
     noReading: 'No reading yet',
+    noSetpoint: 'Not set',
     noHeater: 'No heater',
     setpoint: '%{name} setpoint',
     heaterMode: '%{name} heater mode',
