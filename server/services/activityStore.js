@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { QueryTypes } from 'sequelize';
 
-// Under load, the results that arrive within this time share one statement and one commit.
-const RESULT_BATCH_MS = 20;
+// Under load, the results that arrive between two writes share one statement and one commit.
+const MIN_WRITE_INTERVAL_MS = 25;
 
 // Every command passes through these two statements, and a model instance costs more than the query itself.
 const INSERT_QUERY = `
@@ -21,6 +21,7 @@ const NO_DEVICE_OR_GUEST = { deviceId: null, deviceName: null, guestId: null, gu
 
 export function createActivityStore(sequelize) {
     let openBatch = null;
+    let nextWriteAt = 0;
 
     async function insertEntry(values) {
         const bind = { ...NO_DEVICE_OR_GUEST, ...values, detail: JSON.stringify(values.detail) };
@@ -29,7 +30,8 @@ export function createActivityStore(sequelize) {
     }
 
     async function writeBatch(entries) {
-        await sleep(RESULT_BATCH_MS);
+        await sleep(Math.max(0, nextWriteAt - performance.now()));
+        nextWriteAt = performance.now() + MIN_WRITE_INTERVAL_MS;
         openBatch = null;
         const bind = {
             ids: entries.map(({ id }) => id),
