@@ -1,8 +1,16 @@
 // Transitions for a run that still has requests.
 import { MINUTE_MS } from '../../common/durations.js';
-import { getHoldableTarget, getRequestEnd, isStillRequested } from './requests.js';
-import { countAttempts, isAttemptDue, markUnconfirmed, pickFields, recordAttempt, removeRequests } from './run.js';
-import { isPumpTaken, isReturningToPool } from './sharedPump.js';
+import { getEffectiveTarget, getRequestEnd, isStillRequested } from './requests.js';
+import {
+    countAttempts,
+    isAttemptDue,
+    isConfirmed,
+    markUnconfirmed,
+    pickFields,
+    recordAttempt,
+    removeRequests,
+} from './run.js';
+import { isPumpTaken, isReturningToPool, mayBeCoolingDown } from './sharedPump.js';
 import { getUnavailableCode, isBodyChanging, isInOutage } from './system.js';
 import { alertOnce, failRun, keepRun } from './transitions.js';
 import { measureMisses } from './warmUp.js';
@@ -43,7 +51,7 @@ function getRequiredValues({ requests, heatSource }, body) {
     if (requests.some(({ isOverridden }) => isOverridden)) {
         return { on: true };
     }
-    const setpoint = Math.max(...requests.map((request) => getHoldableTarget(request, body)));
+    const setpoint = Math.max(...requests.map((request) => getEffectiveTarget(request, body)));
     return { on: true, heaterMode: heatSource, setpoint };
 }
 
@@ -57,10 +65,17 @@ function claimField(run, body, field, value) {
     return presentValue === value ? claimedRun : markUnconfirmed(claimedRun, [field]);
 }
 
-function claimRequiredValues(run, body) {
+function claimRequiredValues(run, context) {
+    const { body } = context;
     return Object.entries(getRequiredValues(run, body))
         .filter(([field, value]) => run.expected[field] !== value)
+        .filter(([field]) => field !== 'on' || !mayBeCoolingDown(context))
         .reduce((claimedRun, [field, value]) => claimField(claimedRun, body, field, value), run);
+}
+
+function failUnconfirmedRun(run, now) {
+    const isHeatOn = isConfirmed(run, 'on') && isConfirmed(run, 'heaterMode');
+    return failRun(run, isHeatOn ? 'setpoint_unconfirmed' : 'start_unconfirmed', now);
 }
 
 function sendUnconfirmedFields(run, now) {
@@ -72,7 +87,7 @@ function sendUnconfirmedFields(run, now) {
         return keepRun(run);
     }
     if (countAttempts(run, changes) >= MAX_ATTEMPTS) {
-        return failRun(run, 'start_unconfirmed', now);
+        return failUnconfirmedRun(run, now);
     }
     // What the run has to switch on it also switches off, even if the body was on when the run began.
     const found = changes.on ? { ...run.found, on: false } : run.found;
@@ -86,7 +101,7 @@ export function driveActiveRun(run, context) {
     const { system, body, now } = context;
     // A start is never replayed after an outage.
     if (run.attempt && isInOutage(system, now)) {
-        return failRun(run, 'start_unconfirmed', now);
+        return failUnconfirmedRun(run, now);
     }
     if (isInOutage(system, now, OUTAGE_ALERT_MS)) {
         return alertOnce(run, 'offline_during_run');
@@ -95,5 +110,5 @@ export function driveActiveRun(run, context) {
     if (getUnavailableCode(system, body) || isBodyChanging(system, body) || isWaitingForPump) {
         return keepRun(run);
     }
-    return sendUnconfirmedFields(claimRequiredValues(run, body), now);
+    return sendUnconfirmedFields(claimRequiredValues(run, context), now);
 }

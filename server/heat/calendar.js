@@ -1,6 +1,12 @@
 import { DateTime } from 'luxon';
+import { DAY_MS } from '../../common/durations.js';
 
 export const DAYS_PER_WEEK = 7;
+
+/** Compares two instants of one ready-by time. They differ for the same day if the time zone was edited in between. */
+export function isSameOccurrence(firstReadyAt, secondReadyAt) {
+    return Math.abs(firstReadyAt - secondReadyAt) < DAY_MS / 2;
+}
 
 /** Luxon moves a skipped wall time forward. Of a repeated one, the first instant is taken. */
 function resolveWallTime({ year, month, day }, readyBy, zone) {

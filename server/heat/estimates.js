@@ -2,7 +2,14 @@
 import { HOUR_MS, MINUTE_MS } from '../../common/durations.js';
 import { READY_MARGIN } from './heatModel.js';
 import { createForecast, listSpaPauses } from './planning.js';
-import { getEffectiveTarget, getHoldableTarget, getKeepWarmEnd, getRequestEnd, getRunEnd } from './requests.js';
+import {
+    getEffectiveTarget,
+    getHoldableTarget,
+    getKeepWarmEnd,
+    getRequestEnd,
+    getRunEnd,
+    isWaterReady,
+} from './requests.js';
 import { isPumpTaken } from './sharedPump.js';
 import { clampValue, roundToTenth } from './statistics.js';
 import { findBody } from './system.js';
@@ -100,7 +107,7 @@ function getRunState(run, request, context) {
     if (context.system.serviceMode || isPumpTaken(context)) {
         return 'paused';
     }
-    return request.reachedAt === null ? 'heating' : 'ready';
+    return isWaterReady(request, context.body) ? 'ready' : 'heating';
 }
 
 /** Returns null once the run has nothing left to show. */
@@ -115,9 +122,11 @@ export function summarizeRun(run, context) {
     const readyAt = request.occurrence?.readyAt ?? null;
     const forecast = createForecast(body, context, { caution: 0, pauses: listSpaPauses(body, state.plans, context) });
     const course = { startAt: now, targetTemp, endsAt: getRequestEnd(request, body) };
-    const expectedReadyAt = request.reachedAt ?? findExpectedReadyTime(forecast, course);
+    const isReady = isWaterReady(request, body);
+    const expectedReadyAt = isReady ? request.reachedAt : findExpectedReadyTime(forecast, course);
+    const firstReadyAt = request.reachedAt ?? expectedReadyAt;
     const expectedRequests = run.requests.map((other) =>
-        other === request ? { ...request, reachedAt: expectedReadyAt } : other,
+        other === request ? { ...request, reachedAt: firstReadyAt } : other,
     );
     return {
         id: run.id,
@@ -131,15 +140,16 @@ export function summarizeRun(run, context) {
         readyAt,
         expectedReadyAt: run.ending ? request.reachedAt : expectedReadyAt,
         endsAt: run.ending?.since ?? getRunEnd({ requests: expectedRequests }, body),
-        outlook: getOutlook(expectedReadyAt, readyAt),
-        progress: request.reachedAt === null ? getProgress(run, body, targetTemp) : 1,
+        outlook: expectedReadyAt === null ? 'unreachable' : getOutlook(firstReadyAt, readyAt),
+        progress: isReady ? 1 : getProgress(run, body, targetTemp),
     };
 }
 
-export function getScheduleState(schedule, { runs }) {
-    const requests = runs.flatMap((run) => run.requests).filter(({ scheduleId }) => scheduleId === schedule.id);
+export function getScheduleState(schedule, { state, system }) {
+    const body = findBody(system, schedule.bodyId);
+    const requests = state.runs.flatMap((run) => run.requests).filter(({ scheduleId }) => scheduleId === schedule.id);
     if (requests.length > 0) {
-        return requests.every(({ reachedAt }) => reachedAt !== null) ? 'ready' : 'heating';
+        return requests.every((request) => isWaterReady(request, body)) ? 'ready' : 'heating';
     }
     return schedule.failed ? 'failed' : 'idle';
 }

@@ -52,7 +52,7 @@ function observeHeaterFields(run, context) {
         changedFields.length > 0 ? updateRequests(releaseFields(run, changedFields), { isOverridden: true }) : run;
     const isModeLeftToOthers =
         !('heaterMode' in nextRun.expected) && nextRun.requests.some(({ isOverridden }) => isOverridden);
-    const isHeaterSwitchedOff = isModeLeftToOthers && body.heaterMode === 'off';
+    const isHeaterSwitchedOff = body.heaterMode === 'off' && (isModeLeftToOthers || isSetByPerson(body, 'heaterMode'));
     return isHeaterSwitchedOff ? endSwitchedOffRun(nextRun, context, 'heaterMode') : keepRun(nextRun);
 }
 

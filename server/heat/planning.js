@@ -1,7 +1,7 @@
 // `context` is `{ state, system, now }`. The benchmark adds `buildModel` to compare other heat models.
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/durations.js';
 import { createAirModel } from './airModel.js';
-import { DAYS_PER_WEEK, findNextOccurrence } from './calendar.js';
+import { DAYS_PER_WEEK, findNextOccurrence, isSameOccurrence } from './calendar.js';
 import { buildHeatModel } from './heatModel.js';
 import { getBodyHistory } from './history.js';
 import { mergePeriods } from './periods.js';
@@ -83,20 +83,18 @@ export function planOccurrence(schedule, occurrence, pauses, context) {
 
 /** Returns `started`, `postponed` or `failed`, or undefined for an occurrence that has not come up yet. */
 export function findOccurrenceOutcome({ occurrences }, scheduleId, readyAt) {
-    return occurrences.find((stored) => stored.scheduleId === scheduleId && stored.readyAt === readyAt)?.outcome;
+    const isMatch = (stored) => stored.scheduleId === scheduleId && isSameOccurrence(stored.readyAt, readyAt);
+    return occurrences.find(isMatch)?.outcome;
 }
 
 /** An occurrence stays pending through its keep-warm time, so that a server that was down starts it late. */
 function findPendingOccurrence(schedule, { state, system, now }) {
-    let after = Math.max(
-        schedule.activeSince,
-        schedule.skippedReadyAt ?? 0,
-        now - schedule.keepWarmMinutes * MINUTE_MS,
-    );
+    let after = Math.max(schedule.activeSince, now - schedule.keepWarmMinutes * MINUTE_MS);
     for (;;) {
         const occurrence = findNextOccurrence(schedule, system.timeZone, after);
         const outcome = findOccurrenceOutcome(state, schedule.id, occurrence.readyAt);
-        if (outcome === undefined || outcome === 'postponed') {
+        const isSkipped = isSameOccurrence(schedule.skippedReadyAt ?? 0, occurrence.readyAt);
+        if (!isSkipped && (outcome === undefined || outcome === 'postponed')) {
             return occurrence;
         }
         after = occurrence.readyAt;

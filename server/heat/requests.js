@@ -2,6 +2,8 @@
 import { HOUR_MS, MINUTE_MS } from '../../common/durations.js';
 import { clampSetpoint } from '../../common/temperature.js';
 
+// A thermostat lets warm water fall by about this many °F before the heater fires again.
+const THERMOSTAT_DEADBAND = 2;
 const MAX_MANUAL_WARM_UP_MS = { spa: 6 * HOUR_MS, pool: 48 * HOUR_MS };
 
 export function createRequest(schedule, startedBy, now) {
@@ -16,6 +18,8 @@ export function createRequest(schedule, startedBy, now) {
         reachedAt: null,
         // True once someone else has chosen the setpoint or the heater mode.
         isOverridden: false,
+        // A setpoint that someone else chose. It replaces `targetTemp` once a start by hand has ended their override.
+        adoptedSetpoint: null,
         // True while the start still rests on an estimated temperature.
         mayPostpone: false,
         // The predicted warm-up, kept for as long as the real one is a fair test of it.
@@ -44,7 +48,13 @@ export function getHoldableTarget({ targetTemp }, body) {
 
 /** Returns the temperature that the water is heading for under `request`. */
 export function getEffectiveTarget(request, body) {
-    return request.isOverridden && body.setpoint !== null ? body.setpoint : getHoldableTarget(request, body);
+    const chosenSetpoint = request.isOverridden ? body.setpoint : request.adoptedSetpoint;
+    return chosenSetpoint ?? getHoldableTarget(request, body);
+}
+
+/** Water that has reached its target stops being ready if it cools, or if the setpoint is raised. */
+export function isWaterReady(request, body) {
+    return request.reachedAt !== null && body.waterTemp >= getEffectiveTarget(request, body) - THERMOSTAT_DEADBAND;
 }
 
 /** False once the schedule has been deleted, or edited so that it no longer asks for this heat. */

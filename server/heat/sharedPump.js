@@ -30,6 +30,16 @@ export function mayResumeAfterSpa(context) {
     return hasSpaUsedPumpWithin(MAX_RESUME_DELAY_MS, context);
 }
 
+/** True for a pool that came on as the spa stopped: the pump may only be running on to cool the heater. */
+export function mayBeCoolingDown(context) {
+    const { system, body, state } = context;
+    if (!body.on || !mayResumeAfterSpa(context)) {
+        return false;
+    }
+    const { switchedOffAt } = getBodyHistory(state.history, findCompetingSpa(system, body));
+    return getBodyHistory(state.history, body).switchedOnAt >= switchedOffAt;
+}
+
 /** True if a pool that reads off went off because the spa came on. */
 export function isDisplacedBySpa({ system, body, state: { history } }) {
     const spa = findCompetingSpa(system, body);

@@ -27,14 +27,21 @@ function addRequest(run, request, context) {
     return invalidatePlans(setScheduleFailed(state, request.scheduleId, false));
 }
 
+/** Gives the heater back to the run, without bringing back a target that a person had replaced. */
+function endOverride(run, body) {
+    const hasOutsideSetpoint = !('setpoint' in run.expected) && run.requests.some(({ isOverridden }) => isOverridden);
+    return updateRequests(run, { isOverridden: false, ...(hasOutsideSetpoint && { adoptedSetpoint: body.setpoint }) });
+}
+
 /** Returns the state with `schedule` heating from now. `startedBy` is `tile` or `person`. */
 export function startByHand(schedule, startedBy, context) {
-    const run = findOrCreateRun(findBody(context.system, schedule.bodyId), context);
+    const body = findBody(context.system, schedule.bodyId);
+    const run = findOrCreateRun(body, context);
     if (run.requests.some(({ scheduleId }) => scheduleId === schedule.id)) {
         return context.state;
     }
     const request = createRequest(schedule, startedBy, context.now);
-    return addRequest(updateRequests(run, { isOverridden: false }), request, context);
+    return addRequest(endOverride(run, body), request, context);
 }
 
 function startOccurrence({ schedule, readyAt, weekday }, body, context) {

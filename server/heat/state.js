@@ -1,5 +1,6 @@
 // One controller's smart heat. `schedules`, `runs`, `occurrences` and `history` are stored; `plans` are derived.
 import { DAY_MS } from '../../common/durations.js';
+import { isSameOccurrence } from './calendar.js';
 import { EMPTY_HISTORY, recordMiss } from './history.js';
 import { findRun, removeRequests } from './run.js';
 import { findBody } from './system.js';
@@ -18,8 +19,12 @@ export function setRun(state, bodyId, run) {
     return { ...state, runs: run ? [...otherRuns, run] : otherRuns };
 }
 
+/** Drops the occurrences of a schedule that was deleted or has a new ready-by time. */
 export function setSchedules(state, schedules) {
-    const occurrences = state.occurrences.filter(({ scheduleId }) => schedules.some(({ id }) => id === scheduleId));
+    const findReadyBy = (candidates, scheduleId) => candidates.find(({ id }) => id === scheduleId)?.readyBy;
+    const occurrences = state.occurrences.filter(
+        ({ scheduleId }) => findReadyBy(schedules, scheduleId) === findReadyBy(state.schedules, scheduleId),
+    );
     return invalidatePlans({ ...state, schedules, occurrences });
 }
 
@@ -33,7 +38,7 @@ export function setScheduleFailed(state, scheduleId, failed) {
 /** A null `outcome` frees the occurrence. Those older than any keep-warm time are dropped along the way. */
 function setOccurrenceOutcome(state, { scheduleId, readyAt, outcome }, { now }) {
     const others = state.occurrences
-        .filter((other) => other.scheduleId !== scheduleId || other.readyAt !== readyAt)
+        .filter((other) => other.scheduleId !== scheduleId || !isSameOccurrence(other.readyAt, readyAt))
         .filter((other) => other.readyAt > now - DAY_MS);
     return invalidatePlans({ ...state, occurrences: outcome ? [...others, { scheduleId, readyAt, outcome }] : others });
 }

@@ -9,6 +9,11 @@ import { HeatPublisher } from './HeatPublisher.js';
 import { getNextSampleTime } from './temperatureSamples.js';
 
 const ERROR_RETRY_MS = 5 * SECOND_MS;
+const REPORT_TYPES = ['alert', 'activity'];
+
+function countRequests(state, bodyId) {
+    return findRun(state, bodyId)?.requests.length ?? 0;
+}
 
 /** Drives one controller's smart heat, one step at a time: advance the state, store it, and only then send commands. */
 export class ControllerHeat {
@@ -21,7 +26,10 @@ export class ControllerHeat {
     #queue = new PQueue({ concurrency: 1 });
     #isAdvanceQueued = false;
     #hasStatusChanged = false;
-    #isStateUncertain = false;
+    /** What the database holds. Null after a failed save, which may have committed or not. */
+    #storedState;
+    /** The alerts and activity entries of steps that took effect although their save failed. */
+    #unsavedReports = [];
     #isStopped = false;
     #idlePeriod = { from: 0, to: 0 };
 
@@ -29,6 +37,7 @@ export class ControllerHeat {
     constructor(controller, state, dependencies) {
         this.controller = controller;
         this.state = state;
+        this.#storedState = state;
         this.#dependencies = dependencies;
         this.#adapter = new ControllerAdapter(controller, dependencies.clock.now());
         this.#publisher = new HeatPublisher(controller, dependencies.live);
@@ -68,7 +77,7 @@ export class ControllerHeat {
         const command = this.#adapter.observeCommand(change, origin, outcome);
         outcome.then(() => {
             this.#adapter.commands.settleCommand(command, this.#dependencies.clock.now());
-            if (this.state.runs.length > 0 && !this.#isStateUncertain) {
+            if (this.state.runs.length > 0 && this.#storedState !== null) {
                 this.requestAdvance();
             }
         });
@@ -98,9 +107,13 @@ export class ControllerHeat {
     }
 
     /** Advances until no command is pending. Resolves to the first failure of the body's run, or else to SUCCESS. */
-    async applyChange(bodyId, changeState) {
-        const outcomes = await this.advanceFrom(changeState);
-        const pendingCommands = this.#adapter.commands.listPendingCommands();
+    async applyChange(bodyId, changeState = ({ state }) => state) {
+        let pendingCommands;
+        const outcomes = await this.advanceFrom((context) => {
+            // Listed as the step begins, because it does not see the effect of a command that settles during its save.
+            pendingCommands = this.#adapter.commands.listPendingCommands();
+            return changeState(context);
+        });
         // A step that was queued earlier may have sent the run's command.
         const runCommand = pendingCommands.find((command) => command.bodyId === bodyId && !command.isFromPerson);
         const outcome = await (outcomes.get(bodyId) ?? runCommand?.outcome ?? SUCCESS);
@@ -131,9 +144,6 @@ export class ControllerHeat {
             this.state = invalidatePlans(this.state);
         }
         this.#idlePeriod = { from: startedAt, to: startedAt + ERROR_RETRY_MS };
-        if (this.#isStateUncertain) {
-            await this.#reloadState();
-        }
 
         const changedState = changeState(this.getContext());
         this.#forgetOutdatedPersonChanges(changedState);
@@ -141,14 +151,12 @@ export class ControllerHeat {
         const { state, effects } = advanceHeat(context);
         this.#forgetOutdatedPersonChanges(state);
         const commands = effects.filter(({ type }) => type === 'command');
+        const reports = [...this.#unsavedReports, ...effects.filter(({ type }) => REPORT_TYPES.includes(type))];
         try {
-            await this.#saveStep(state, effects, context.system);
+            await this.#saveStep(state, reports, context.system);
         } catch (error) {
-            // A transaction whose connection fails may have committed or not.
-            this.#isStateUncertain = true;
-            // An ending is safe to repeat, so a database that refuses writes need not keep a heater on.
-            const endingCommands = commands.filter(({ bodyId }) => findRun(state, bodyId).ending && !this.#isStopped);
-            endingCommands.forEach((command) => this.#adapter.sendCommand(command));
+            this.#storedState = null;
+            this.#applyUnsavedStep(state, commands, reports);
             throw error;
         }
         if (this.#isStopped) {
@@ -156,7 +164,7 @@ export class ControllerHeat {
         }
 
         const outcomes = new Map(commands.map((command) => [command.bodyId, this.#adapter.sendCommand(command)]));
-        reporter.logActivity(this.controller, effects, outcomes);
+        reporter.logActivity(this.controller, reports, outcomes);
         samples.recordSample(this.controller.id, context);
         this.publishChanges();
         const dueAt = Math.min(getNextAdvanceTime({ ...context, state }), getNextSampleTime(context.now));
@@ -173,17 +181,33 @@ export class ControllerHeat {
         }
     }
 
-    async #saveStep(state, effects, system) {
+    async #saveStep(state, reports, system) {
+        const { store, reporter } = this.#dependencies;
+        const { id } = this.controller;
         // Alerts go first: a kill before the save repeats them, which their keys absorb, instead of losing them.
-        await this.#dependencies.reporter.raiseAlerts(this.controller, system, effects);
-        await this.#dependencies.store.saveChanges(this.controller.id, this.state, state);
+        await reporter.raiseAlerts(this.controller, system, reports);
+        const storedState = this.#storedState ?? (await store.loadStates([id])).get(id);
+        await store.saveChanges(id, storedState, state);
         this.state = state;
+        this.#storedState = state;
+        this.#unsavedReports = [];
         this.hasUnsavedHistory = true;
     }
 
-    async #reloadState() {
-        const states = await this.#dependencies.store.loadStates([this.controller.id]);
-        this.state = { ...states.get(this.controller.id), history: this.state.history };
-        this.#isStateUncertain = false;
+    /** Heat starts only once its run is stored. Any other step takes effect at once, and a later save catches up. */
+    #applyUnsavedStep(state, commands, reports) {
+        if (this.#isStopped) {
+            return;
+        }
+        const endingCommands = commands.filter(({ bodyId }) => findRun(state, bodyId).ending);
+        endingCommands.forEach((command) => this.#adapter.sendCommand(command));
+        const hasNewRequest = state.runs.some(
+            ({ bodyId, requests }) => requests.length > countRequests(this.state, bodyId),
+        );
+        if (!hasNewRequest && endingCommands.length === commands.length) {
+            this.state = state;
+            this.#unsavedReports = reports;
+            this.publishChanges();
+        }
     }
 }

@@ -63,7 +63,7 @@ export class HeatPublisher {
                 isSkipping: plan.schedule.skippedReadyAt > now,
             }));
         }
-        const states = state.schedules.map((schedule) => getScheduleState(schedule, state));
+        const states = state.schedules.map((schedule) => getScheduleState(schedule, context));
         const summary = { states, plans: this.#planSummaries };
         if (!isDeepStrictEqual(summary, this.#scheduleSummary)) {
             this.#scheduleSummary = summary;

@@ -25,6 +25,11 @@ const MESSAGE_BUILDERS = {
         title: `${title} heating did not start`,
         message: `Lanai tried to heat ${water} to ${target}, but ${obstacle}. It is putting the settings back as they were.`,
     }),
+    setpoint_unconfirmed: ({ title, water, obstacle }) => ({
+        kind: 'heat_failed',
+        title: `${title} temperature could not be set`,
+        message: `Lanai tried to change the temperature for ${water}, but ${obstacle}. It is stopping this run and putting the settings back as they were.`,
+    }),
     water_not_rising: ({ title, water, target, reading }) => ({
         kind: 'heat_failed',
         title: `${title} is not warming up`,

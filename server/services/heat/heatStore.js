@@ -71,8 +71,9 @@ export function createHeatStore({ sequelize, HeatSchedule, HeatOccurrence, HeatR
     }
 
     function listFailureWrites(previousSchedules, schedules) {
+        const failedIds = previousSchedules.filter(({ failed }) => failed).map(({ id }) => id);
         return schedules
-            .filter(({ failed }, index) => failed !== previousSchedules[index].failed)
+            .filter(({ id, failed }) => failed !== failedIds.includes(id))
             .map(
                 ({ id, failed }) =>
                     (options) =>
@@ -80,7 +81,7 @@ export function createHeatStore({ sequelize, HeatSchedule, HeatOccurrence, HeatR
             );
     }
 
-    /** Stores what advanceHeat changed, apart from the history, in one transaction. */
+    /** Stores the runs, occurrences and `failed` flags that differ from `previousState`, in one transaction. */
     async function saveChanges(controllerId, previousState, state) {
         const writes = [
             ...listRunWrites(controllerId, previousState.runs, state.runs),

@@ -7,7 +7,7 @@ import { stopRequests } from '../../heat/state.js';
 import { findBody, getUnavailableCode } from '../../heat/system.js';
 import { getRequestOrigin } from '../activity.js';
 
-// Longer than a removal takes, so that no schedule starts between the last ending and the removal itself.
+// Longer than a removal takes, so that no run starts between the last ending and the removal itself.
 const REMOVAL_MS = 3 * MINUTE_MS;
 
 function getBodyUnavailableCode(heat, bodyId) {
@@ -28,11 +28,19 @@ async function stopBodyRequests(heat, bodyId, shouldStop) {
     return outcome;
 }
 
+function getStartRefusalCode(heat, bodyId) {
+    const { system } = heat.getContext();
+    const body = findBody(system, bodyId);
+    if (system.areStartsSuspended) {
+        return 'unavailable';
+    }
+    return getUnavailableCode(system, body) ?? (body.heaterModes.length > 0 ? null : 'heater_missing');
+}
+
 /** A start that fails is withdrawn: the person has seen it fail, so it must not take effect later. */
 async function startSchedule(heat, schedule, startedBy) {
     const { bodyId } = schedule;
-    const hasHeater = heat.controller.findTarget('body', bodyId).heaterModes.length > 0;
-    const refusalCode = getBodyUnavailableCode(heat, bodyId) ?? (hasHeater ? null : 'heater_missing');
+    const refusalCode = getStartRefusalCode(heat, bodyId);
     if (refusalCode) {
         return { result: 'failed', code: refusalCode };
     }

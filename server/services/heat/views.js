@@ -26,7 +26,7 @@ export function describeSchedule(row, plans, context) {
         ...{ id, accountId, controllerId, bodyId, targetTemp, readyBy, days, keepWarmMinutes, enabled },
         showOnLock: row.showOnLock,
         lockOrder: row.lockOrder,
-        state: getScheduleState(row, context.state),
+        state: getScheduleState(row, context),
         nextRunAt: estimate?.startAt ?? null,
         skippedReadyAt: formatZonedTime(skippedReadyAt, context.system.timeZone),
         estimate,

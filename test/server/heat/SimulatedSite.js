@@ -166,11 +166,8 @@ class SimulatedSite {
     }
 
     getScheduleState({ id }) {
-        const { state } = this.heat;
-        return getScheduleState(
-            state.schedules.find((schedule) => schedule.id === id),
-            state,
-        );
+        const schedule = this.heat.state.schedules.find((candidate) => candidate.id === id);
+        return getScheduleState(schedule, this.heat.getContext());
     }
 
     getEstimate({ id }) {

@@ -109,6 +109,14 @@ test('a start that is never confirmed fails and alerts once', async () => {
     assert.deepEqual(site.heat.state.runs, []);
 });
 
+test('a new target that is never confirmed is not reported as a failed start', async () => {
+    const { site, schedule } = await startScheduledSite(SPA_SCHEDULE, '19:00');
+    site.session.commandBehavior = 'drop';
+    await site.editSchedule(schedule, { targetTemp: 99 });
+    await site.advanceMinutes(10);
+    assert.equal(site.alerts[0], 'setpoint_unconfirmed');
+});
+
 test('a start that takes effect after its run was stopped is undone', async () => {
     const { site } = await startScheduledSite(SPA_SCHEDULE, '15:55');
     site.session.commandBehavior = 'late';

@@ -120,3 +120,29 @@ test('heat that the owner switched on raises no alert', async () => {
     await site.advanceTo('10:00');
     assert.deepEqual(site.alerts, []);
 });
+
+async function startTileOverLoweredRun() {
+    const { site } = await startScheduledSite(SPA_SCHEDULE, '16:10');
+    await site.sendPersonCommand('spa', { setpoint: 90 });
+    const tileSchedule = await site.addSchedule({ ...SPA_SCHEDULE, id: 'tile', targetTemp: 92, enabled: false });
+    await site.runFromTile(tileSchedule);
+    return { site, tileSchedule };
+}
+
+test('a tile does not bring back a higher target that a person had lowered', async () => {
+    const { site } = await startTileOverLoweredRun();
+    assert.equal(site.getEquipment('spa').setpoint, 92);
+});
+
+test("a person's setpoint returns when a tile's part of the run ends", async () => {
+    const { site, tileSchedule } = await startTileOverLoweredRun();
+    await site.editSchedule(tileSchedule, null);
+    assert.deepEqual(site.getEquipment('spa'), { ...SPA_HEATING, setpoint: 90 });
+});
+
+test('a ready run shows as heating again after its setpoint is raised', async () => {
+    const { site, schedule } = await startScheduledSite(SPA_SCHEDULE, '19:00');
+    assert.equal(site.getRun('spa').state, 'ready');
+    await site.sendPersonCommand('spa', { setpoint: 104 });
+    assert.deepEqual([site.getRun('spa').state, site.getScheduleState(schedule)], ['heating', 'heating']);
+});

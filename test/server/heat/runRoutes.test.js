@@ -119,3 +119,11 @@ test('a tile cannot stop a run that its schedule started', async () => {
     await tapTile();
     assertApiError(await tapTile(false), { status: 403, code: 'heat_run_not_from_tile' });
 });
+
+test('a tile starts nothing once the runs have been ended for a removal', async () => {
+    const { pool, tapTile, getSpaEquipment } = await createTileHousehold();
+    const { equipment, heat } = stack.getActive().services;
+    await heat.endAllRuns(equipment.findController(pool.id));
+    assert.deepEqual((await tapTile()).body, { result: 'failed', code: 'unavailable' });
+    assert.deepEqual(getSpaEquipment(), SPA_AS_FOUND);
+});

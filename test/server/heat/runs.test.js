@@ -141,3 +141,20 @@ test('a run moved to an earlier time heats on without a break', async () => {
     assert.equal(site.commands.length, 1);
     await assertRunEndsAt(site, '19:00');
 });
+
+test('a stopped run does not start again in a new time zone', async () => {
+    const { site } = await startScheduledSite(SPA_SCHEDULE, '16:10');
+    await site.stopRun('spa');
+    site.controller.record.timeZone = 'America/Chicago';
+    site.controller.publishStatus();
+    await site.advanceTo('20:00');
+    assert.deepEqual(site.getEquipment('spa'), SPA_AS_FOUND);
+});
+
+test('a stopped schedule runs again on the same day once it has a later ready-by time', async () => {
+    const { site, schedule } = await startScheduledSite(SPA_SCHEDULE, '16:10');
+    await site.stopRun('spa');
+    await site.editSchedule(schedule, { readyBy: '20:00' });
+    await site.advanceTo('20:00');
+    assert.deepEqual(site.getEquipment('spa'), SPA_HEATING);
+});

@@ -130,3 +130,11 @@ test('a new time zone moves the planned start', async () => {
     await owner.api.patch(`/controllers/${pool.id}`, { timeZone: 'Asia/Tokyo' });
     assert.equal((await waitForRun('heating')).readyAt, '2027-06-11T19:00:00.000+09:00');
 });
+
+test('a skip survives a new time zone', async () => {
+    const { owner, pool, createSchedule, getSchedule } = await stack.createHeatHousehold();
+    const { id } = await createSchedule();
+    await owner.api.post(`/heat-schedules/${id}/skip`, { skip: true });
+    await owner.api.patch(`/controllers/${pool.id}`, { timeZone: 'America/Chicago' });
+    assert.match((await getSchedule()).nextRunAt, /^2027-06-18/);
+});

@@ -82,3 +82,27 @@ test('a pool run starts even if the previous one is still watching for the pool 
     assert.ok(site.model.isHeating('pool'));
     assert.deepEqual(site.alerts, []);
 });
+
+test("a waiting pool run does not take the end of the spa's cool-down for a switch-off", async () => {
+    const { site } = await startScheduledSite(POOL_SCHEDULE, '06:30');
+    await site.changeAtPanel('spa', { on: true });
+    await site.advanceTo('08:00');
+    site.model.setBody('pool', { on: true });
+    await site.changeAtPanel('spa', { on: false });
+    await site.advanceMinutes(5);
+    await site.changeAtPanel('pool', { on: false });
+    await site.advanceMinutes(5);
+    assert.ok(site.model.isHeating('pool'));
+    assert.deepEqual(site.alerts, []);
+});
+
+test('a person switching the heater off ends a pool run that is still waiting for the pump', async () => {
+    const { site } = await startScheduledSite(POOL_SCHEDULE, '06:30');
+    await site.changeAtPanel('pool', { heaterMode: 'heater' });
+    await site.changeAtPanel('spa', { on: true });
+    await site.advanceTo('08:00');
+    await site.sendPersonCommand('pool', { heaterMode: 'off' });
+    await site.changeAtPanel('spa', { on: false });
+    await site.advanceMinutes(10);
+    assert.deepEqual(site.commands, []);
+});

@@ -20,6 +20,13 @@ async function startScheduledRun() {
     return household;
 }
 
+/** Returns a function that makes the database accept writes again. */
+function refuseWrites(context) {
+    const { sequelize } = stack.getActive().database;
+    const { mock } = context.mock.method(sequelize, 'transaction', () => Promise.reject(new Error('Test failure')));
+    return () => mock.restore();
+}
+
 test('a restart while waiting, heating, ready and finished gives exactly one run', async () => {
     const household = await stack.createHeatHousehold();
     const { owner, pool, waitForRun } = household;
@@ -117,8 +124,45 @@ test('the learned rate survives a restart', async () => {
 
 test('a run ends on time even if the database refuses writes', async (context) => {
     const { waitForSpaEquipment } = await startScheduledRun();
-    const { HeatRun } = stack.getActive().database;
-    context.mock.method(HeatRun, 'upsert', () => Promise.reject(new Error('Test failure')));
+    refuseWrites(context);
     stack.setPoolTime('21:00');
     await waitForSpaEquipment(SPA_AS_FOUND);
+});
+
+test('an ending that could not be stored does not switch off a spa that a person starts afterwards', async (context) => {
+    const { owner, draft, waitForRun, waitForEntry, ...household } = await startScheduledRun();
+    const acceptWrites = refuseWrites(context);
+    stack.setPoolTime('21:00');
+    await household.waitForSpaEquipment(SPA_AS_FOUND);
+    stack.setPoolTime('21:01');
+    await waitForRun(undefined);
+
+    await owner.api.post('/commands', { targetType: 'body', targetId: draft.bodyId, on: true });
+    await household.pool.waitForBody('spa', ({ on }) => on);
+    acceptWrites();
+    stack.setPoolTime('21:10');
+
+    await waitForEntry('heat.end');
+    assert.equal(household.getSpaEquipment().on, true);
+    assert.equal(await stack.getActive().database.HeatRun.count(), 0);
+});
+
+test('a stop succeeds if the command that held it up settles during its save', async (context) => {
+    const { owner, pool, draft, waitForRun } = await startScheduledRun();
+    const { id } = await waitForRun('heating');
+    const { database, services } = stack.getActive();
+    const controller = services.equipment.findController(pool.id);
+    const upsertRun = database.HeatRun.upsert.bind(database.HeatRun);
+    const outcome = new Promise((resolve) => {
+        context.mock.method(database.HeatRun, 'upsert', (row, options) => {
+            if (row.state.ending) {
+                resolve({ result: 'ok', code: null });
+            }
+            return upsertRun(row, options);
+        });
+    });
+    const change = controller.prepareChange('body', draft.bodyId, { on: true });
+    services.equipment.events.emit('command', controller, change, { actor: 'owner', source: 'phone' }, outcome);
+
+    assertIncludes(await owner.api.post(`/heat-runs/${id}/stop`), { result: 'ok' });
 });
