@@ -30,7 +30,8 @@ function getHeatCause(previousBody, body, { now, sideEffectKind, getChangeOrigin
         return earlierCause;
     }
     const { actor, source } = getChangeOrigin(body, changedFields);
-    return { actor, source, at: now };
+    const causeBeforeRun = earlierCause?.source === 'schedule' ? earlierCause.causeBeforeRun : earlierCause;
+    return { actor, source, at: now, ...(source === 'schedule' && { causeBeforeRun }) };
 }
 
 function appendMissingItems(items, previousItems, missingValues) {

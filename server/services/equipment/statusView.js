@@ -26,6 +26,12 @@ function buildControllerView({ record, state, connection, now }) {
     };
 }
 
+/** Heat that a finished run has restored belongs again to whoever had it on before. */
+function buildHeatCauseView(heatCause, heatRun, timeZone) {
+    const { actor, source, at } = (!heatRun && heatCause.causeBeforeRun) || heatCause;
+    return { actor, source, at: formatZonedTime(at, timeZone) };
+}
+
 function buildBodyView(body, { record, state, inventory, changingTargetIds, heatRuns }) {
     const { id } = inventory.getRow('body', body.key);
     const isSpaUsingPump = state.sharedEquipment && Boolean(findBodyOfKind(state, 'spa')?.on);
@@ -46,7 +52,7 @@ function buildBodyView(body, { record, state, inventory, changingTargetIds, heat
         heating: body.heating,
         changing: changingTargetIds.has(id),
         missing: Boolean(body.missing),
-        heatCause: body.heatCause && { ...body.heatCause, at: formatZonedTime(body.heatCause.at, record.timeZone) },
+        heatCause: body.heatCause && buildHeatCauseView(body.heatCause, heatRuns.get(id), record.timeZone),
         heatRun: heatRuns.get(id) ?? null,
     };
 }

@@ -127,3 +127,12 @@ test('a tile starts nothing once the runs have been ended for a removal', async 
     assert.deepEqual((await tapTile()).body, { result: 'failed', code: 'unavailable' });
     assert.deepEqual(getSpaEquipment(), SPA_AS_FOUND);
 });
+
+test('heat that a run restores is attributed to whoever had it on before', async () => {
+    const { owner, pool, createSchedule, waitForRun } = await stack.createHeatHousehold();
+    pool.model.setBody('spa', { on: true, heaterMode: 'heater', setpoint: 80 });
+    const { heatCause } = await pool.waitForBody('spa', (body) => body.heatCause);
+    await owner.api.post(`/heat-schedules/${(await createSchedule()).id}/run`);
+    await owner.api.post(`/heat-runs/${(await waitForRun('heating')).id}/stop`);
+    assert.deepEqual((await pool.waitForBody('spa', ({ heatRun }) => !heatRun)).heatCause, heatCause);
+});

@@ -191,6 +191,14 @@ test('pool on is refused during the cool-down', async (testContext) => {
     assert.equal((await changeBody('pool', { on: true })).code, 'controller_refused');
 });
 
+test("spa on is refused during the spa's cool-down, which the valve pause does not end", async (testContext) => {
+    const { changeBody, getBody } = await startReadyPanel(testContext, { quirks: { coolDownMs: HOUR_MS } });
+    await changeBody('spa', { on: true, heaterMode: 'heater', setpoint: 90 });
+    await waitUntil(() => getBody('spa').heating);
+    await changeBody('spa', { on: false });
+    assert.equal((await changeBody('spa', { on: true })).code, 'controller_refused');
+});
+
 test('a filter-off press is not repeated once a freeze page has shown', async (testContext) => {
     const { model, panel, changeBody } = await startReadyPanel(testContext, {
         pool: RUNNING_POOL,

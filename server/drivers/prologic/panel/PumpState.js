@@ -40,7 +40,7 @@ export class PumpState {
 
     /** The pump runs on after a Filter press that stopped the heater. Another press would cut that short. */
     get isCoolingDown() {
-        return this.isRunning && !this.#isHeaterLit && Date.now() < this.#memory.values.coolDownEndsAt;
+        return this.isSwitchedOn && !this.#isHeaterLit && Date.now() < this.#memory.values.coolDownEndsAt;
     }
 
     isCirculating(kind) {
@@ -61,7 +61,7 @@ export class PumpState {
             this.#handleTransition(previous);
         }
         this.#hasReading = true;
-        if (!this.isRunning) {
+        if (!this.isSwitchedOn) {
             this.#memory.updateValues({ coolDownEndsAt: 0 });
         }
     }
