@@ -35,9 +35,10 @@ function removeCommand(requestId) {
 }
 
 function failCommand(requestId, error) {
-    if (timers.has(requestId)) {
+    const command = getCommands().find((candidate) => candidate.requestId === requestId);
+    if (command) {
         removeCommand(requestId);
-        showErrorToast(error);
+        showErrorToast(error.code === 'controller_timeout' ? new AppError(command.timeoutCode) : error);
     }
 }
 
@@ -62,10 +63,13 @@ function removeSupersededCommands(targetId, changes) {
         .forEach((command) => removeCommand(command.requestId));
 }
 
-/** Shows `changes` at once and sends them after the render. Setpoints are debounced, so quick taps send one value. */
-export function sendCommand(targetType, targetId, changes) {
+/**
+ * Shows `changes` at once and sends them after the render. Setpoints are debounced, so quick taps send one value.
+ * `timeoutCode` is the error to show if the controller never confirms them.
+ */
+export function sendCommand(targetType, targetId, changes, timeoutCode = 'controller_timeout') {
     const requestId = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-    const command = { requestId, targetType, targetId, changes, state: 'unsent' };
+    const command = { requestId, targetType, targetId, changes, timeoutCode, state: 'unsent' };
     removeSupersededCommands(targetId, changes);
     useCommandStore.setState({ commands: [...getCommands(), command] });
     startTimer(requestId, 'setpoint' in changes ? DEBOUNCE_MS : 0, () => postCommand(command));

@@ -29,6 +29,9 @@ export function describeActor({ actor, source, guestName, deviceName }) {
 
 /** Returns why an entry did not succeed, or null if it did or is still unconfirmed. */
 export function describeFailure({ result, detail }) {
+    if (detail.replaced) {
+        return t('activity.results.replaced');
+    }
     if (detail.failedNames?.length > 0) {
         return t('activity.failedItems', { names: detail.failedNames.join(', ') });
     }

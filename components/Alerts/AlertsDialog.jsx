@@ -1,6 +1,7 @@
 import { AlertIcon, BellIcon } from '../../constants/icons';
 import { COLORS } from '../../constants/theme';
 import { markAlertsRead, useAlerts } from '../../hooks/alerts';
+import { useStatus } from '../../hooks/status';
 import { t } from '../../locales';
 import { joinParts } from '../../utils/text';
 import { formatDayAndTime } from '../../utils/time';
@@ -12,7 +13,7 @@ import QueryState from '../QueryState';
 import ScrollArea from '../ScrollArea';
 import Text from '../Text';
 
-function renderAlerts(alerts) {
+function renderAlerts(alerts, offsetMinutes) {
     if (alerts.length === 0) {
         return <EmptyState icon={BellIcon} title={t('alerts.emptyTitle')} message={t('alerts.emptyMessage')} />;
     }
@@ -24,7 +25,7 @@ function renderAlerts(alerts) {
                         icon={AlertIcon}
                         accent={read ? null : COLORS.light}
                         title={title}
-                        subtitle={joinParts(!read && t('alerts.new'), formatDayAndTime(at))}
+                        subtitle={joinParts(!read && t('alerts.new'), formatDayAndTime(at, offsetMinutes))}
                     />
                     <Text variant="caption">{message}</Text>
                 </Card>
@@ -36,6 +37,7 @@ function renderAlerts(alerts) {
 /** Closing the dialog marks its alerts as read. */
 export default function AlertsDialog({ onClose }) {
     const alertsQuery = useAlerts();
+    const { controller } = useStatus();
 
     function handleClose() {
         const newestUnreadAlert = alertsQuery.data?.find((alert) => !alert.read);
@@ -47,7 +49,9 @@ export default function AlertsDialog({ onClose }) {
 
     return (
         <Dialog title={t('alerts.title')} onClose={handleClose}>
-            <QueryState query={alertsQuery}>{renderAlerts}</QueryState>
+            <QueryState query={alertsQuery}>
+                {(alerts) => renderAlerts(alerts, controller?.utcOffsetMinutes)}
+            </QueryState>
         </Dialog>
     );
 }

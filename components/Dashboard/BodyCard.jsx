@@ -36,7 +36,7 @@ function getCardMetrics({ height, isWide, isShort, isDense, isLarge }) {
     return { fontSize: isDense ? 64 : 88, contentStyle };
 }
 
-function BodyCard({ reportedBody, controllerUnit, isLive, canControl }) {
+function BodyCard({ reportedBody, controllerUnit, isPumpInUse, isLive, canControl }) {
     const layout = useLayout();
     const body = useOptimisticTarget(reportedBody);
     const name = getBodyName(body.kind);
@@ -44,7 +44,8 @@ function BodyCard({ reportedBody, controllerUnit, isLive, canControl }) {
     const { fontSize, contentStyle } = getCardMetrics(layout);
     const activeAccent = isLive && body.on && !body.paused ? accent : null;
     const readingNote = describeReading(body, isLive);
-    const sendChanges = (changes) => sendCommand('body', body.id, changes);
+    const sendChanges = (changes) =>
+        sendCommand('body', body.id, changes, changes.on && isPumpInUse ? 'pump_in_use' : undefined);
 
     return (
         <Card

@@ -38,7 +38,11 @@ export const activity = {
     },
     unknownGuest: 'A guest',
     unknownDevice: 'a wall panel',
-    results: { failed: 'This did not work', timeout: 'Pool system did not respond' },
+    results: {
+        replaced: 'Replaced by a later change',
+        failed: 'This did not work',
+        timeout: 'Pool system did not respond',
+    },
     failedItems: 'Failed: %{names}',
 
     historyTitle: 'Water and air',

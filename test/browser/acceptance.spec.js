@@ -60,6 +60,8 @@ test('acceptance 5: five wrong PINs disable the pad for 60 s', async ({ openKios
     for (let attemptCount = 0; attemptCount < 4; attemptCount += 1) {
         await enterPin(page, '0000');
     }
+    // The server's clock is not advanced, so a refetch of the kiosk would restart the countdown.
+    await page.route('/kiosk', (route) => route.abort());
     const lockedAt = Date.now();
     await page.clock.setFixedTime(lockedAt);
     await enterPin(page, '0000');

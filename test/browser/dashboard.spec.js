@@ -54,6 +54,20 @@ test('the pool card says that the spa has paused it', async ({ panel }) => {
     await expect(getRegion(panel, 'Pool')).toContainText(/Paused for the spa.*78°As of/);
 });
 
+test('a pool that cannot start while the spa runs says why', async ({ household, openKiosk }) => {
+    function reportTimeout(eventName, payload) {
+        if (eventName === 'command') {
+            Object.assign(payload, { state: 'timeout', code: 'controller_timeout' });
+        }
+    }
+    const page = await openKiosk({ beforeLoad: (newPage) => interceptLiveEvents(newPage, reportTimeout) });
+    household.pool.model.setBody('spa', { on: true });
+    await unlockKiosk(page);
+    await expect(getSwitch(page, 'Spa')).toBeChecked();
+    await getSwitch(page, 'Pool').click();
+    await expect(getToast(page)).toHaveText('The spa is using the pump. Switch the spa off first.');
+});
+
 test('choosing a theme turns the light on in that theme', async ({ household: { pool }, panel }) => {
     await pressButton(panel, 'Pool Light colour');
     await getRadio(panel, 'Caribbean').click();

@@ -26,9 +26,11 @@ const HEAT_SCREEN_NAMES = { kiosk: 'Smart heat', phone: 'Heat' };
 async function auditListScreens(page, face, sampleName) {
     const auditScreen = createScreenAuditor(page, face);
     for (const [name, label] of Object.entries({ scenes: 'Scenes', heat: HEAT_SCREEN_NAMES[face], guests: 'Guests' })) {
+        const heading = page.getByRole('heading', { name: label, level: 1 });
         await openScreen(page, label);
+        await expect(heading).toBeVisible();
         if (sampleName === 'empty' || face === 'phone') {
-            await auditScreen(`${sampleName}-${name}`, page.getByRole('heading', { name: label, level: 1 }));
+            await auditScreen(`${sampleName}-${name}`, heading);
         }
         if (sampleName !== 'empty') {
             await page.getByRole('group').getByRole('button').first().click();
