@@ -1,15 +1,26 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import PQueue from 'p-queue';
-import pTimeout from 'p-timeout';
 import { splitAddress } from '../../common/address.js';
 import { ConnectionError, RequestTimeoutError } from '../drivers/errors.js';
 
 export { ConnectionError };
 
-function withTimeout(promise, timeoutMs, signal) {
-    const fallback = () => Promise.reject(new RequestTimeoutError(timeoutMs));
-    return pTimeout(promise, { milliseconds: timeoutMs, fallback, signal });
+// Every wire request passes through here, and p-timeout would capture a stack trace for each.
+async function withTimeout(promise, timeoutMs, signal) {
+    let timer;
+    let handleAbort;
+    const interruption = new Promise((_resolve, reject) => {
+        timer = setTimeout(() => reject(new RequestTimeoutError(timeoutMs)), timeoutMs);
+        handleAbort = () => reject(signal.reason);
+    });
+    signal.addEventListener('abort', handleAbort);
+    try {
+        return await Promise.race([promise, signal.aborted ? Promise.reject(signal.reason) : interruption]);
+    } finally {
+        clearTimeout(timer);
+        signal.removeEventListener('abort', handleAbort);
+    }
 }
 
 /** Returns a function that runs wire requests one at a time, `requestGapMs` apart, each under a timeout. */

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../common/durations.js
 import { createAccountService } from './accounts.js';
 import { createActivityService } from './activity.js';
 import { createAlertService } from './alerts.js';
+import { BACKGROUND_PACING } from './batches.js';
 import { createCircuitService } from './circuits.js';
 import { createCommandService } from './commands.js';
 import { createControllerService } from './controllers.js';
@@ -79,5 +80,5 @@ export async function startServices(
     tasks.repeat('end expired sessions', 2 * SECOND_MS, tokens.revokeExpiredSessions);
     tasks.repeat('audit live connections', 15 * SECOND_MS, liveClients.auditConnections);
     tasks.repeat('retry alert deliveries', 30 * SECOND_MS, alerts.retryDeliveries);
-    tasks.repeat('save controller states', MINUTE_MS, equipment.saveAllStates);
+    tasks.repeat('save controller states', MINUTE_MS, () => equipment.saveAllStates(BACKGROUND_PACING));
 }

@@ -4,8 +4,8 @@ import { MINUTE_MS, SECOND_MS } from '../../common/durations.js';
 import { generateToken, hashToken } from './secrets.js';
 
 // The tablet reports activity every 30 s, and must reach its own auto-lock before the server ends the session.
-const IDLE_MARGIN_MS = 45 * SECOND_MS;
-const MIN_IDLE_EXTENSION_MS = 10 * SECOND_MS;
+const IDLE_MARGIN_MS = 59 * SECOND_MS;
+const MIN_IDLE_EXTENSION_MS = 25 * SECOND_MS;
 
 const PRINCIPAL_QUERY = `
     SELECT t.id AS "tokenId", t.kind, t.account_id AS "accountId", t.idle_expires_at AS "idleExpiresAt",

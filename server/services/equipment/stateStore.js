@@ -1,6 +1,5 @@
 import PQueue from 'p-queue';
-
-const SAVE_BATCH_SIZE = 50;
+import { writeInBatches } from '../batches.js';
 
 const SAVE_QUERY = `
     UPDATE controllers SET observed_state = saved.state, driver_memory = saved.memory
@@ -39,11 +38,8 @@ export function createStateStore(sequelize) {
         return writeQueue.add(() => writeBatch([controller]));
     }
 
-    async function saveAll() {
-        const controllers = [...unsavedControllers];
-        for (let index = 0; index < controllers.length; index += SAVE_BATCH_SIZE) {
-            await writeQueue.add(() => writeBatch(controllers.slice(index, index + SAVE_BATCH_SIZE)));
-        }
+    function saveAll(pacing) {
+        return writeInBatches([...unsavedControllers], (batch) => writeQueue.add(() => writeBatch(batch)), pacing);
     }
 
     return { markUnsaved, saveController, saveAll };

@@ -1,8 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createHeatState } from '../../heat/state.js';
 
-const HISTORY_BATCH_SIZE = 50;
-
 // The join skips controllers that have been deleted meanwhile.
 const SAVE_HISTORIES_QUERY = `
     INSERT INTO heat_histories (controller_id, history)
@@ -99,13 +97,10 @@ export function createHeatStore({ sequelize, HeatSchedule, HeatOccurrence, HeatR
     }
 
     /** Takes `[controllerId, history]` entries. */
-    async function saveHistories(entries) {
-        for (let index = 0; index < entries.length; index += HISTORY_BATCH_SIZE) {
-            const batch = entries.slice(index, index + HISTORY_BATCH_SIZE);
-            const ids = batch.map(([controllerId]) => controllerId);
-            const histories = batch.map(([, history]) => JSON.stringify(history));
-            await sequelize.query(SAVE_HISTORIES_QUERY, { bind: { ids, histories } });
-        }
+    function saveHistories(entries) {
+        const ids = entries.map(([controllerId]) => controllerId);
+        const histories = entries.map(([, history]) => JSON.stringify(history));
+        return sequelize.query(SAVE_HISTORIES_QUERY, { bind: { ids, histories } });
     }
 
     return { loadStates, saveChanges, saveHistories };

@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS } from '../../../common/durations.js';
 import { createHeatState } from '../../heat/state.js';
+import { BACKGROUND_PACING, writeInBatches } from '../batches.js';
 import { ControllerHeat } from './ControllerHeat.js';
 import { createHeatStore } from './heatStore.js';
 import { createManualRunService } from './manualRuns.js';
@@ -41,14 +42,18 @@ export function createHeatService(dependencies) {
         }
     }
 
-    /** Learning data and chart samples are written behind, so a kill loses only their last minutes. */
-    async function saveObservations(sampleEndTime) {
-        const unsavedHeats = listControllerHeats().filter(({ hasUnsavedHistory }) => hasUnsavedHistory);
-        for (const heat of unsavedHeats) {
+    function saveHistories(heats) {
+        for (const heat of heats) {
             heat.hasUnsavedHistory = false;
         }
-        await samples.saveSamples(sampleEndTime);
-        await store.saveHistories(unsavedHeats.map(({ controller, state }) => [controller.id, state.history]));
+        return store.saveHistories(heats.map(({ controller, state }) => [controller.id, state.history]));
+    }
+
+    /** Learning data and chart samples are written behind, so a kill loses only their last minutes. */
+    async function saveObservations(sampleEndTime, pacing) {
+        const unsavedHeats = listControllerHeats().filter(({ hasUnsavedHistory }) => hasUnsavedHistory);
+        await writeInBatches(unsavedHeats, saveHistories, pacing);
+        await samples.saveSamples(sampleEndTime, pacing);
     }
 
     function subscribeToEquipment() {
@@ -71,7 +76,7 @@ export function createHeatService(dependencies) {
         subscribeToEquipment();
         tasks.track('delete old temperature samples', samples.deleteOldSamples());
         tasks.repeat('delete old temperature samples', HOUR_MS, samples.deleteOldSamples);
-        tasks.repeat('save heat observations', MINUTE_MS, () => saveObservations(clock.now()));
+        tasks.repeat('save heat observations', MINUTE_MS, () => saveObservations(clock.now(), BACKGROUND_PACING));
         tasks.repeat('advance smart heat', heatTickIntervalMs, advanceDueControllers);
     }
 

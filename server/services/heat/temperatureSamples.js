@@ -3,12 +3,12 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../common/durations.js';
 import { BODY_KINDS } from '../../../common/enums.js';
 import { mergePeriods } from '../../heat/periods.js';
 import { getMean, roundToTenth } from '../../heat/statistics.js';
+import { writeInBatches } from '../batches.js';
 import { findBodyOfKind } from '../equipment/observedState.js';
 import { formatTimeFields } from './views.js';
 
 const SAMPLE_INTERVAL_MS = 15 * MINUTE_MS;
 const RETENTION_MS = 8 * DAY_MS;
-const SAVE_BATCH_SIZE = 500;
 // A firing heater is observed every minute, so shorter gaps between two samples' periods are not real.
 const MAX_HEATING_GAP_MS = 3 * MINUTE_MS;
 const RANGES = {
@@ -87,7 +87,7 @@ export function createTemperatureSamples({ sequelize, TemperatureSample }, clock
     }
 
     /** Writes the samples whose quarter hour ends by `time`. A failed batch is dropped, which keeps memory bounded. */
-    async function saveSamples(time) {
+    async function saveSamples(time, pacing) {
         const isComplete = ({ at }) => at + SAMPLE_INTERVAL_MS <= time;
         const samples = [...unsavedSamples.values()].flat().filter(isComplete);
         for (const { controllerId } of samples) {
@@ -96,10 +96,8 @@ export function createTemperatureSamples({ sequelize, TemperatureSample }, clock
                 unsavedSamples.get(controllerId).filter((sample) => !isComplete(sample)),
             );
         }
-        for (let index = 0; index < samples.length; index += SAVE_BATCH_SIZE) {
-            const bind = { samples: JSON.stringify(samples.slice(index, index + SAVE_BATCH_SIZE)) };
-            await sequelize.query(SAVE_QUERY, { bind });
-        }
+        const writeBatch = (batch) => sequelize.query(SAVE_QUERY, { bind: { samples: JSON.stringify(batch) } });
+        await writeInBatches(samples, writeBatch, pacing);
     }
 
     async function getHistory({ id: controllerId, timeZone }, rangeName) {
