@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
-import { use, useEffect, useLayoutEffect, useState } from 'react';
-import { Animated, Easing, Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { use, useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CloseIcon } from '../constants/icons';
@@ -8,37 +8,25 @@ import { COLORS, MAX_COLUMN_WIDTH, RADII, SPACING } from '../constants/theme';
 import { BlurTargetContext, useIsDialogCovered } from '../hooks/dialogStack';
 import { useBackKey } from '../hooks/hardwareKeys';
 import { useLayout } from '../hooks/layout';
+import { PoolContext, usePool } from '../hooks/pool';
 import { t } from '../locales';
 import IconButton from './IconButton';
+import SlideInView from './SlideInView';
 import Text from './Text';
-
-const SLIDE_DISTANCE = 80;
-const SLIDE_ANIMATION = {
-    toValue: 0,
-    duration: 180,
-    easing: Easing.out(Easing.cubic),
-    useNativeDriver: Platform.OS !== 'web',
-};
 
 /**
  * A centred dialog on a tablet and a bottom sheet on a phone, open while it is mounted. It renders in a portal, not in
  * a native modal, so that toasts appear above it and its touches restart the auto-lock timeout.
  */
-export default function Dialog({ title, width = 520, hasHeader = true, onClose, children }) {
+export default function Dialog({ title, width = 520, hasHeader = true, closesOnScrim = true, onClose, children }) {
     const isSheet = !useLayout().hasWideWindow;
     const insets = useSafeAreaInsets();
     const isCovered = useIsDialogCovered();
     const blurTarget = use(BlurTargetContext);
-    const [translateY] = useState(() => new Animated.Value(isSheet ? SLIDE_DISTANCE : 0));
+    const pool = usePool();
     useBackKey(onClose, !isCovered);
     // A keyboard that is already open would cover the dialog.
     useLayoutEffect(() => Keyboard.dismiss(), []);
-
-    useEffect(() => {
-        if (isSheet) {
-            Animated.timing(translateY, SLIDE_ANIMATION).start();
-        }
-    }, [isSheet, translateY]);
 
     const frameStyle = isSheet
         ? [styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]
@@ -53,7 +41,7 @@ export default function Dialog({ title, width = 520, hasHeader = true, onClose, 
                     blurMethod="dimezisBlurViewSdk31Plus"
                     style={StyleSheet.absoluteFill}
                 />
-                <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+                <Pressable aria-hidden tabIndex={-1} onPress={() => closesOnScrim && onClose()} style={styles.scrim} />
                 <KeyboardAvoidingView
                     behavior="padding"
                     style={[
@@ -62,11 +50,12 @@ export default function Dialog({ title, width = 520, hasHeader = true, onClose, 
                         { paddingTop: insets.top + SPACING.md },
                     ]}
                 >
-                    <Animated.View
+                    <SlideInView
+                        isAnimated={isSheet}
                         role="dialog"
                         aria-label={title}
                         onAccessibilityEscape={onClose}
-                        style={[styles.frame, frameStyle, { transform: [{ translateY }] }]}
+                        style={[styles.frame, frameStyle]}
                     >
                         {hasHeader && (
                             <View style={styles.header}>
@@ -82,8 +71,9 @@ export default function Dialog({ title, width = 520, hasHeader = true, onClose, 
                                 />
                             </View>
                         )}
-                        {children}
-                    </Animated.View>
+                        {/* A portal updates after its owner, so its content must not see a new pool system sooner. */}
+                        <PoolContext value={pool}>{children}</PoolContext>
+                    </SlideInView>
                 </KeyboardAvoidingView>
             </View>
         </Portal>

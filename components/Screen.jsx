@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ArrowLeftIcon } from '../constants/icons';
 import { MAX_COLUMN_WIDTH, SPACING } from '../constants/theme';
 import { useLayout } from '../hooks/layout';
-import { useFace } from '../hooks/session';
+import { useDeviceMode } from '../hooks/session';
 import { t } from '../locales';
 import Backdrop from './Backdrop';
 import IconButton from './IconButton';
@@ -17,7 +17,7 @@ const SAFE_AREA_EDGES = { kiosk: ['top', 'right', 'bottom'], phone: ['top', 'lef
 export default function Screen({ title, action, header, hasBackButton, banners = <NetworkBanner />, children }) {
     const { isWide, isShort } = useLayout();
     return (
-        <Backdrop edges={SAFE_AREA_EDGES[useFace()]}>
+        <Backdrop edges={SAFE_AREA_EDGES[useDeviceMode()]}>
             <View style={[styles.screen, isWide ? styles.wide : styles.narrow, isWide && isShort && styles.dense]}>
                 {header ?? (
                     <View style={styles.header}>

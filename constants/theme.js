@@ -69,3 +69,5 @@ export const TAB_BAR_HEIGHT = 68;
 export const DISABLED_OPACITY = 0.45;
 export const MAX_COLUMN_WIDTH = 640;
 export const CONTROL_WIDTH = 176;
+
+export const SLIDE_IN = { distance: 80, durationMs: 180 };

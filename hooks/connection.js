@@ -3,6 +3,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { attachTabletLink } from '../features/tablet-link';
+import { flushUnsentCommands } from '../services/commandStore';
 import { restartLiveChannel, useConnectionStore } from '../services/connectionStore';
 import { openLiveChannel } from '../services/liveChannel';
 import { useSessionStore } from '../services/sessionStore';
@@ -20,6 +21,7 @@ function useRestartOnForeground() {
         const subscription = AppState.addEventListener('change', (appState) => {
             if (appState === 'background') {
                 wasInBackground = true;
+                flushUnsentCommands();
             } else if (appState === 'active' && wasInBackground) {
                 wasInBackground = false;
                 restartLiveChannel();

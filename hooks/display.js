@@ -6,11 +6,11 @@ import { Platform } from 'react-native';
 const NIGHT_BRIGHTNESS = 0.05;
 const ORIENTATIONS = { kiosk: OrientationLock.LANDSCAPE, phone: OrientationLock.PORTRAIT_UP };
 
-export function useOrientationLock(face) {
+export function useOrientationLock(deviceMode) {
     useEffect(() => {
         // A browser rejects the lock outside full screen.
-        lockAsync(ORIENTATIONS[face]).catch(() => {});
-    }, [face]);
+        lockAsync(ORIENTATIONS[deviceMode]).catch(() => {});
+    }, [deviceMode]);
 }
 
 /** Lowers the backlight and resolves to a function that restores it, or to null if it cannot be controlled. */

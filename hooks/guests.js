@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
 import { api } from '../services/apiClient';
 import { refreshResource } from '../services/queryClient';
+import { useSessionStore } from '../services/sessionStore';
 import { deleteItem, saveItem } from './resource';
 
 const GUESTS = { resource: 'guests', path: '/guests' };
@@ -18,6 +20,20 @@ export async function regenerateGuestPin(id) {
     const guest = await api.post(`${GUESTS.path}/${id}/pin`);
     refreshResource(GUESTS.resource);
     return guest;
+}
+
+/** Resolves to whether `pin` was copied. A kiosk clears its clipboard on locking, since a passer-by could paste it. */
+export function copyGuestPin(pin) {
+    if (useSessionStore.getState().pinSession) {
+        const unsubscribe = useSessionStore.subscribe(({ pinSession }) => {
+            if (!pinSession) {
+                unsubscribe();
+                // A browser's fallback for copying ignores empty text.
+                setStringAsync(' ');
+            }
+        });
+    }
+    return setStringAsync(pin);
 }
 
 export function deleteGuest(id) {

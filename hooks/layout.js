@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, TAB_BAR_HEIGHT } from '../constants/theme';
-import { useFace } from './session';
+import { useDeviceMode } from './session';
 
 const MIN_WIDE_WIDTH = 840;
 const MIN_REGULAR_WIDTH = 1200;
@@ -13,7 +13,7 @@ const MIN_LARGE_HEIGHT = 960;
 export function useLayout() {
     const { width, height } = useWindowDimensions();
     const hasWideWindow = width >= MIN_WIDE_WIDTH;
-    const isWide = useFace() === 'kiosk' && hasWideWindow;
+    const isWide = useDeviceMode() === 'kiosk' && hasWideWindow;
     const isShort = height < MIN_REGULAR_HEIGHT;
     const isDense = isShort || width < MIN_REGULAR_WIDTH;
     return { width, height, hasWideWindow, isWide, isShort, isDense, isLarge: !isDense && height >= MIN_LARGE_HEIGHT };
@@ -22,7 +22,7 @@ export function useLayout() {
 /** Returns the padding that keeps the end of a scrolling page clear of the home indicator and the phone's tab bar. */
 export function useScrollEndPadding() {
     const { bottom } = useSafeAreaInsets();
-    return useFace() === 'phone' ? bottom + TAB_BAR_HEIGHT + SPACING.xxl : SPACING.lg;
+    return useDeviceMode() === 'phone' ? bottom + TAB_BAR_HEIGHT + SPACING.xxl : SPACING.lg;
 }
 
 export function useIsKeyboardVisible() {

@@ -8,7 +8,7 @@ function selectAllowedRoute(session) {
     if (!session.token) {
         return 'sign-in';
     }
-    if (session.face === 'phone') {
+    if (session.deviceMode === 'phone') {
         return 'phone';
     }
     if (selectEntitlementState(session) !== 'active') {
@@ -24,8 +24,8 @@ export function useAllowedRoute() {
     return useSessionStore(selectAllowedRoute);
 }
 
-export function useFace() {
-    return useSessionStore((session) => session.face);
+export function useDeviceMode() {
+    return useSessionStore((session) => session.deviceMode);
 }
 
 export function useIsLinkedKiosk() {
@@ -42,8 +42,8 @@ export function useIsOwner() {
     );
 }
 
-export function chooseFace(face) {
-    useSessionStore.setState({ face });
+export function setDeviceMode(deviceMode) {
+    useSessionStore.setState({ deviceMode });
 }
 
 export function requestSignInCode(email) {

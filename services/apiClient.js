@@ -4,7 +4,7 @@ import { AppError } from '../common/AppError';
 import { MINUTE_MS, SECOND_MS } from '../common/durations';
 import { useConnectionStore } from './connectionStore';
 import { refreshResource } from './queryClient';
-import { getRequestToken, handleEndedToken } from './sessionStore';
+import { getRequestToken, handleInvalidToken } from './sessionStore';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const LONG_REQUEST_TIMEOUT_MS = 15 * MINUTE_MS;
@@ -37,7 +37,7 @@ async function sendRequest({ token = getRequestToken(), ...config }) {
     } catch (cause) {
         const error = convertToAppError(cause);
         if (error.code === 'unauthorized') {
-            handleEndedToken(token);
+            handleInvalidToken(token);
         } else if (error.code === 'subscription_required') {
             refreshResource('entitlement');
         }

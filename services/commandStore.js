@@ -11,6 +11,8 @@ export const useCommandStore = create(() => ({ commands: [] }));
 
 // One timer for each request id: the debounce before sending, then the confirmation deadline.
 const timers = new Map();
+// A request that is still in flight when its command is reverted must not reach the server afterwards.
+const abortControllers = new Map();
 
 function getCommands() {
     return useCommandStore.getState().commands;
@@ -38,6 +40,7 @@ function failCommand(requestId, error) {
     const command = getCommands().find((candidate) => candidate.requestId === requestId);
     if (command) {
         removeCommand(requestId);
+        abortControllers.get(requestId)?.abort();
         showErrorToast(error.code === 'controller_timeout' ? new AppError(command.timeoutCode) : error);
     }
 }
@@ -49,10 +52,18 @@ function startDeadline(requestId, timeoutMs) {
 async function postCommand({ requestId, targetType, targetId, changes }) {
     updateCommand(requestId, 'sent');
     startDeadline(requestId, COMMAND_TIMEOUT_MS);
+    const abortController = new AbortController();
+    abortControllers.set(requestId, abortController);
     try {
-        await api.post('/commands', { requestId, targetType, targetId, ...changes });
+        await api.post(
+            '/commands',
+            { requestId, targetType, targetId, ...changes },
+            { signal: abortController.signal },
+        );
     } catch (error) {
         failCommand(requestId, error);
+    } finally {
+        abortControllers.delete(requestId);
     }
 }
 
@@ -92,6 +103,10 @@ export function handleCommandEvent({ requestId, state, code, timeoutMs }) {
     } else {
         failCommand(requestId, new AppError(code ?? 'controller_timeout'));
     }
+}
+
+export function failAllCommands(error) {
+    getCommands().forEach((command) => failCommand(command.requestId, error));
 }
 
 export function clearCommands() {

@@ -4,7 +4,7 @@ import { useSessionStore } from './sessionStore';
 const GRACE_PERIOD_MS = DAY_MS;
 
 export function recordEntitlementCheck({ subscriptionActive }) {
-    useSessionStore.setState({ entitlement: { subscriptionActive, ageMs: 0, agedAt: Date.now() } });
+    useSessionStore.setState({ entitlement: { subscriptionActive, ageMs: 0, ageUpdatedAt: Date.now() } });
 }
 
 /** Adds the time since the previous call to the last check's age. Setting the clock back also adds to it. */
@@ -12,8 +12,8 @@ export function updateEntitlementAge() {
     const { entitlement } = useSessionStore.getState();
     if (entitlement) {
         const now = Date.now();
-        const ageMs = entitlement.ageMs + Math.abs(now - entitlement.agedAt);
-        useSessionStore.setState({ entitlement: { ...entitlement, ageMs, agedAt: now } });
+        const ageMs = entitlement.ageMs + Math.abs(now - entitlement.ageUpdatedAt);
+        useSessionStore.setState({ entitlement: { ...entitlement, ageMs, ageUpdatedAt: now } });
     }
 }
 

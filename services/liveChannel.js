@@ -1,9 +1,10 @@
 import { io } from 'socket.io-client';
+import { AppError } from '../common/AppError';
 import { getApiUrl } from './apiClient';
-import { clearCommands, handleCommandEvent } from './commandStore';
+import { clearCommands, failAllCommands, handleCommandEvent } from './commandStore';
 import { markControllerSynced, setConnectionState } from './connectionStore';
 import { queryClient, refreshResource } from './queryClient';
-import { clearPinSession, handleEndedToken, useSessionStore } from './sessionStore';
+import { clearPinSession, handleInvalidToken, useSessionStore } from './sessionStore';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const RECONNECT_DELAY_MS = { min: 300, max: 1000 };
@@ -68,7 +69,7 @@ export function openLiveChannel(token) {
 
     function handleConnectionLoss() {
         setConnectionState('offline');
-        clearCommands();
+        failAllCommands(new AppError('network'));
         const { min, max } = RECONNECT_DELAY_MS;
         clearTimeout(reconnectTimer);
         reconnectTimer = setTimeout(() => socket.connect(), min + Math.random() * (max - min));
@@ -85,15 +86,15 @@ export function openLiveChannel(token) {
     socket.on('connect', handleConnect);
     socket.on('disconnect', handleConnectionLoss);
     socket.on('connect_error', (error) =>
-        error.message === 'unauthorized' ? handleEndedToken(token) : handleConnectionLoss(),
+        error.message === 'unauthorized' ? handleInvalidToken(token) : handleConnectionLoss(),
     );
-    socket.on('refused', ({ code }) => code === 'unauthorized' && handleEndedToken(token));
+    socket.on('refused', ({ code }) => code === 'unauthorized' && handleInvalidToken(token));
     socket.on('status', applySnapshot);
     socket.on('status:patch', applyPatch);
     socket.on('command', handleCommandEvent);
     socket.on('changed', ({ resource }) => refreshResource(resource));
     socket.on('session:ended', handleSessionEnded);
-    socket.on('signed-out', () => handleEndedToken(token));
+    socket.on('signed-out', () => handleInvalidToken(token));
 
     return { socket, close };
 }

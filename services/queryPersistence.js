@@ -11,8 +11,8 @@ const PERSISTED_RESOURCES = {
 const LOCK_SCREEN_RESOURCES = [...PERSISTED_RESOURCES.kiosk, 'entitlement'];
 
 function shouldDehydrateQuery({ queryKey: [resource], state }) {
-    const { face } = useSessionStore.getState();
-    return state.data !== undefined && PERSISTED_RESOURCES[face].includes(resource);
+    const { deviceMode } = useSessionStore.getState();
+    return state.data !== undefined && PERSISTED_RESOURCES[deviceMode].includes(resource);
 }
 
 /** Stores what the first screen needs to show its last values after a restart with no network. */

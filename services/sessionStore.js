@@ -16,19 +16,19 @@ const SIGNED_OUT_STATE = {
     isLinking: false,
 };
 
-function getDefaultFace() {
+function getDefaultDeviceMode() {
     const screen = Dimensions.get('screen');
     const shortSide = Math.min(screen.width, screen.height, Dimensions.get('window').width);
     return shortSide >= MIN_KIOSK_SHORT_SIDE ? 'kiosk' : 'phone';
 }
 
 export const useSessionStore = create(
-    persist(() => ({ ...SIGNED_OUT_STATE, face: getDefaultFace() }), {
+    persist(() => ({ ...SIGNED_OUT_STATE, deviceMode: getDefaultDeviceMode() }), {
         name: 'lanai.session',
         storage: createJSONStorage(() => AsyncStorage),
         // A PIN session is never stored, so a restart lands on the lock screen.
         partialize: ({ pinSession, isLinking, ...persistedState }) => persistedState,
-        merge: (persistedState) => ({ ...SIGNED_OUT_STATE, face: getDefaultFace(), ...persistedState }),
+        merge: (persistedState) => ({ ...SIGNED_OUT_STATE, deviceMode: getDefaultDeviceMode(), ...persistedState }),
         skipHydration: true,
     }),
 );
@@ -51,14 +51,14 @@ export function clearSession() {
     queryClient.clear();
 }
 
-/** Handles the server's report that `endedToken` is no longer valid. A token already replaced is ignored. */
-export function handleEndedToken(endedToken) {
+/** Handles the server's report that `invalidToken` is no longer valid. A token already replaced is ignored. */
+export function handleInvalidToken(invalidToken) {
     const { token, pinSession, isLinking } = useSessionStore.getState();
-    if (endedToken === pinSession?.token) {
+    if (invalidToken === pinSession?.token) {
         clearPinSession();
     }
     // Linking ends the account token before the response with the kiosk token arrives.
-    if (endedToken === token && !isLinking) {
+    if (invalidToken === token && !isLinking) {
         clearPinSession();
         clearSession();
     }

@@ -9,7 +9,7 @@ export function getBodyName(kind) {
     return t(`equipment.bodies.${kind}`);
 }
 
-export function describeOnState(isOn) {
+function describeOnState(isOn) {
     return t(isOn ? 'common.on' : 'common.off');
 }
 
@@ -75,13 +75,21 @@ function describeControllerState({ online, offlineReason }) {
         : t('connection.offline');
 }
 
-export function describeController(controller) {
-    return joinParts(t(`systems.families.${controller.family}.name`), describeControllerState(controller));
+/** While this device is offline, the controller's state is unknown and left out. */
+export function describeController(controller, isDeviceOffline) {
+    return joinParts(
+        t(`systems.families.${controller.family}.name`),
+        !isDeviceOffline && describeControllerState(controller),
+    );
 }
 
 /** Returns the `{ title, detail }` of the banner for an offline controller. */
 export function describeOfflineController({ offlineReason, lastSeenAt }) {
     const reason = t(`connection.reasons.${offlineReason ?? 'unreachable'}`);
+    if (offlineReason === 'tablet_offline' && lastSeenAt) {
+        const lastContact = t('connection.lastContact', { time: formatPoolDayAndTime(lastSeenAt) });
+        return { title: t('connection.titles.tablet_offline'), detail: `${lastContact} ${reason}` };
+    }
     if (REASONS_WITH_OWN_TITLE.includes(offlineReason)) {
         return { title: t(`connection.titles.${offlineReason}`), detail: reason };
     }

@@ -1,14 +1,14 @@
-/** Returns the run of `body` if the schedule with `scheduleId` started it, otherwise null. */
-export function findScheduleRun(scheduleId, body) {
-    return body.heatRun?.scheduleId === scheduleId ? body.heatRun : null;
+/** Returns the run of `body`, with that schedule's `startedBy`, if the schedule is part of it. Otherwise null. */
+export function findScheduleRun(scheduleId, { heatRun }) {
+    const request = heatRun?.requests.findLast((candidate) => candidate.scheduleId === scheduleId);
+    return request ? { ...heatRun, ...request } : null;
 }
 
-/** Returns the schedule of `body` that is due first, else one of its paused schedules, else undefined. */
-export function findNextSchedule(schedules, body) {
-    const bodySchedules = schedules.filter((schedule) => schedule.bodyId === body.id);
-    const plannedSchedules = bodySchedules.filter((schedule) => schedule.enabled && schedule.estimate);
+/** Returns the schedule that is due first, else a disabled one, else undefined. */
+export function findNextSchedule(schedules) {
+    const plannedSchedules = schedules.filter((schedule) => schedule.enabled && schedule.estimate);
     plannedSchedules.sort((first, second) => Date.parse(first.estimate.readyAt) - Date.parse(second.estimate.readyAt));
-    return plannedSchedules[0] ?? bodySchedules[0];
+    return plannedSchedules[0] ?? schedules[0];
 }
 
 export function hasHeater(body) {

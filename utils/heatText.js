@@ -55,9 +55,9 @@ export function describeRun(run) {
     );
 }
 
-/** Returns a lock-screen tile's short form of `run` at the time `now` (epoch milliseconds). */
+/** Returns a lock-screen tile's short form of `run` at the time `now` (epoch milliseconds, or null while the status is not live). */
 export function describeRunProgress({ state, expectedReadyAt }, now) {
-    const minutesLeft = expectedReadyAt ? Math.ceil((Date.parse(expectedReadyAt) - now) / MINUTE_MS) : 0;
+    const minutesLeft = expectedReadyAt && now ? Math.ceil((Date.parse(expectedReadyAt) - now) / MINUTE_MS) : 0;
     const hasTimeLeft = state === 'heating' && minutesLeft > 0;
     return joinParts(
         t(`heat.runStates.${state}`),
@@ -91,11 +91,8 @@ export function describeEstimateStart({ startAt }) {
     if (Date.parse(startAt) <= Date.now() + MINUTE_MS) {
         return t('heat.estimate.startsNow');
     }
-    const isToday = formatPoolDay(startAt) === '';
-    return t(isToday ? 'heat.estimate.startsToday' : 'heat.estimate.startsOn', {
-        time,
-        day: formatPoolTime(startAt, 'dddd'),
-    });
+    const day = formatPoolDay(startAt, 'dddd');
+    return t(day ? 'heat.estimate.startsOn' : 'heat.estimate.startsToday', { time, day });
 }
 
 export function describeEstimateBasis({ outlook, startTemp, heatRate, learnedRunCount }, unit) {

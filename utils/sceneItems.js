@@ -5,7 +5,8 @@ import { hasHeater } from './heatRuns';
 const UNCHANGED_FIELDS = { setpoint: null, heaterMode: null, colorTheme: null };
 
 function captureBody(body) {
-    const heatFields = hasHeater(body) ? { setpoint: body.setpoint, heaterMode: body.heaterMode } : {};
+    // A run's heater values are temporary. In a scene they would start heat that never ends.
+    const heatFields = hasHeater(body) && !body.heatRun ? { setpoint: body.setpoint, heaterMode: body.heaterMode } : {};
     return { ...UNCHANGED_FIELDS, targetType: 'body', targetId: body.id, on: body.on && !body.paused, ...heatFields };
 }
 

@@ -24,14 +24,14 @@ export function getOffsetMinutes(isoTime) {
 }
 
 /** Returns '' for today, a weekday within six days of today, and otherwise a date. */
-function formatDay(instant, offsetMinutes) {
+function formatDay(instant, offsetMinutes, weekdayFormat = 'ddd') {
     const wallTime = getWallTime(instant, offsetMinutes);
     const today = getWallTime(Date.now(), offsetMinutes).startOf('day');
     const dayDistance = Math.abs(wallTime.startOf('day').diff(today, 'day'));
     if (dayDistance === 0) {
         return '';
     }
-    return wallTime.format(dayDistance <= MAX_WEEKDAY_DISTANCE ? 'ddd' : 'D MMM');
+    return wallTime.format(dayDistance <= MAX_WEEKDAY_DISTANCE ? weekdayFormat : 'D MMM');
 }
 
 /** Formats `instant` as `17:05`, `Sat 17:05` or `3 Jun 17:05`, by default in this device's time zone. */
@@ -39,8 +39,8 @@ export function formatDayAndTime(instant, offsetMinutes) {
     return `${formatDay(instant, offsetMinutes)}\u00a0${getWallTime(instant, offsetMinutes).format(TIME_FORMAT)}`.trim();
 }
 
-export function formatPoolDay(isoTime) {
-    return formatDay(isoTime, getOffsetMinutes(isoTime));
+export function formatPoolDay(isoTime, weekdayFormat) {
+    return formatDay(isoTime, getOffsetMinutes(isoTime), weekdayFormat);
 }
 
 export function formatPoolDayAndTime(isoTime) {

@@ -36,7 +36,7 @@ export default function KiosksSection() {
                 accent={kiosk.online && !isOffline ? COLORS.success : null}
                 title={kiosk.name}
                 disabled={isOffline}
-                subtitle={joinParts(controller?.name, describePresence(kiosk))}
+                subtitle={joinParts(controller?.name, !isOffline && describePresence(kiosk))}
                 onPress={() => editor.open(kiosk)}
             />
         );

@@ -1,10 +1,9 @@
 import { AlertIcon, BellIcon } from '../../constants/icons';
 import { COLORS } from '../../constants/theme';
 import { markAlertsRead, useAlerts } from '../../hooks/alerts';
-import { useStatus } from '../../hooks/status';
 import { t } from '../../locales';
 import { joinParts } from '../../utils/text';
-import { formatDayAndTime } from '../../utils/time';
+import { formatPoolDayAndTime } from '../../utils/time';
 import Card from '../Card';
 import Dialog from '../Dialog';
 import EmptyState from '../EmptyState';
@@ -13,7 +12,7 @@ import QueryState from '../QueryState';
 import ScrollArea from '../ScrollArea';
 import Text from '../Text';
 
-function renderAlerts(alerts, offsetMinutes) {
+function renderAlerts(alerts) {
     if (alerts.length === 0) {
         return <EmptyState icon={BellIcon} title={t('alerts.emptyTitle')} message={t('alerts.emptyMessage')} />;
     }
@@ -25,7 +24,7 @@ function renderAlerts(alerts, offsetMinutes) {
                         icon={AlertIcon}
                         accent={read ? null : COLORS.light}
                         title={title}
-                        subtitle={joinParts(!read && t('alerts.new'), formatDayAndTime(at, offsetMinutes))}
+                        subtitle={joinParts(!read && t('alerts.new'), formatPoolDayAndTime(at))}
                     />
                     <Text variant="caption">{message}</Text>
                 </Card>
@@ -37,7 +36,6 @@ function renderAlerts(alerts, offsetMinutes) {
 /** Closing the dialog marks its alerts as read. */
 export default function AlertsDialog({ onClose }) {
     const alertsQuery = useAlerts();
-    const { controller } = useStatus();
 
     function handleClose() {
         const newestUnreadAlert = alertsQuery.data?.find((alert) => !alert.read);
@@ -49,9 +47,7 @@ export default function AlertsDialog({ onClose }) {
 
     return (
         <Dialog title={t('alerts.title')} onClose={handleClose}>
-            <QueryState query={alertsQuery}>
-                {(alerts) => renderAlerts(alerts, controller?.utcOffsetMinutes)}
-            </QueryState>
+            <QueryState query={alertsQuery}>{renderAlerts}</QueryState>
         </Dialog>
     );
 }

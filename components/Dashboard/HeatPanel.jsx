@@ -3,7 +3,7 @@ import { useHeatSchedules } from '../../hooks/heatSchedules';
 import { useIsOwner } from '../../hooks/session';
 import { useStatus } from '../../hooks/status';
 import { t } from '../../locales';
-import { findNextSchedule, hasHeater } from '../../utils/heatRuns';
+import { hasHeater } from '../../utils/heatRuns';
 import HeatPanelRow from './HeatPanelRow';
 import ManualHeatRow from './ManualHeatRow';
 import Panel from './Panel';
@@ -16,18 +16,18 @@ export default function HeatPanel({ flex }) {
     const heatedBodies = bodies.filter(hasHeater);
     const manuallyHeatedBodies = heatedBodies.filter((body) => body.heatCause && !body.heatRun && !body.paused);
     const rows = heatedBodies
-        .map((body) => ({ body, schedule: findNextSchedule(schedulesQuery.data ?? [], body) }))
-        .filter(({ body, schedule }) => body.heatRun || schedule);
+        .map((body) => ({ body, schedules: (schedulesQuery.data ?? []).filter(({ bodyId }) => bodyId === body.id) }))
+        .filter(({ body, schedules }) => body.heatRun || schedules.length > 0);
     const hasPrompt = isOwner && rows.length === 0 && heatedBodies.length > 0;
 
     return (
-        (hasPrompt || rows.length > 0) && (
+        (hasPrompt || rows.length + manuallyHeatedBodies.length > 0) && (
             <Panel icon={FlameIcon} title={t('navigation.smartHeat')} flex={flex}>
                 {manuallyHeatedBodies.map((body) => (
                     <ManualHeatRow key={body.id} body={body} isLive={isLive} />
                 ))}
-                {rows.map(({ body, schedule }) => (
-                    <HeatPanelRow key={body.id} body={body} schedule={schedule} isLive={isLive} />
+                {rows.map(({ body, schedules }) => (
+                    <HeatPanelRow key={body.id} body={body} schedules={schedules} isLive={isLive} />
                 ))}
                 {hasPrompt && (
                     <PanelPrompt query={schedulesQuery} emptyMessage={t('home.noSchedules')} routeName="heat" />

@@ -4,6 +4,7 @@ import { COLORS } from '../../constants/theme';
 import { useMinuteClock } from '../../hooks/clock';
 import { usePool } from '../../hooks/pool';
 import { HEAT_APPEARANCE } from '../../utils/appearance';
+import { findNextSchedule } from '../../utils/heatRuns';
 import {
     describeHeatTarget,
     describeHeatWarning,
@@ -20,10 +21,12 @@ import Text from '../Text';
 
 const SCHEDULED_APPEARANCE = { icon: ScheduleIcon, accent: COLORS.water };
 
-/** Shows the body's active run, or else its next `schedule`. A press opens Stop, Heat now and Skip next. */
-export default function HeatPanelRow({ body, schedule, isLive }) {
+/** Shows the body's active run, or else the next of its `schedules`. A press opens Stop, Heat now and Skip next. */
+export default function HeatPanelRow({ body, schedules, isLive }) {
     const { displayUnit } = usePool();
-    const [isDialogOpen, setIsDialogOpen] = useState(false);
+    // An open dialog keeps its schedule, also after Skip next has made another one the next.
+    const [dialog, setDialog] = useState(null);
+    const schedule = schedules.find(({ id }) => id === dialog?.scheduleId) ?? findNextSchedule(schedules);
     // Times are worded relative to today.
     useMinuteClock();
 
@@ -47,11 +50,11 @@ export default function HeatPanelRow({ body, schedule, isLive }) {
                 subtitle={subtitle}
                 warning={warning}
                 isMuted={!isLive}
-                onPress={() => setIsDialogOpen(true)}
+                onPress={() => setDialog({ scheduleId: schedule?.id })}
             />
             {progressBar}
-            {isDialogOpen && (
-                <Dialog title={title} width={460} onClose={() => setIsDialogOpen(false)}>
+            {dialog && (
+                <Dialog title={title} width={460} onClose={() => setDialog(null)}>
                     <Text>{subtitle}</Text>
                     {Boolean(warning) && <Text tone="warning">{warning}</Text>}
                     {progressBar}

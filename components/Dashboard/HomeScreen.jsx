@@ -1,5 +1,5 @@
 import { useLayout } from '../../hooks/layout';
-import { useFace, useIsOwner } from '../../hooks/session';
+import { useDeviceMode, useIsOwner } from '../../hooks/session';
 import UnreadAlertBanner from '../Alerts/UnreadAlertBanner';
 import PoolState from '../PoolState';
 import Screen from '../Screen';
@@ -13,7 +13,7 @@ export default function HomeScreen() {
     const { isWide } = useLayout();
     const isOwner = useIsOwner();
     return (
-        <Screen header={useFace() === 'kiosk' ? <KioskHeader /> : <PhoneHeader />} banners={<StatusBanners />}>
+        <Screen header={useDeviceMode() === 'kiosk' ? <KioskHeader /> : <PhoneHeader />} banners={<StatusBanners />}>
             {isOwner && <UnreadAlertBanner />}
             <PoolState>{isWide ? <WideDashboard /> : <StackedDashboard />}</PoolState>
         </Screen>

@@ -8,7 +8,12 @@ import SectionTitle from '../SectionTitle';
 import SegmentedControl from '../SegmentedControl';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const DATE_INPUT_PROPS = { mask: getDateMask, placeholder: DATE_FORMAT, inputMode: 'numeric', isInline: true };
+const DATE_INPUT_PROPS = {
+    mask: getDateMask,
+    placeholder: t('guests.datePlaceholder'),
+    inputMode: 'numeric',
+    isInline: true,
+};
 
 export default function GuestDateFields() {
     const { setValue } = useFormContext();

@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
 import { CopyIcon } from '../../constants/icons';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { showToast } from '../../hooks/feedback';
+import { copyGuestPin } from '../../hooks/guests';
 import { t } from '../../locales';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -10,7 +10,7 @@ import Dialog from '../Dialog';
 import Text from '../Text';
 
 async function copyPin(pin) {
-    if (await setStringAsync(pin)) {
+    if (await copyGuestPin(pin)) {
         showToast(t('guests.pinCopied'), 'success');
     } else {
         showToast(t('guests.pinNotCopied'), 'error');
@@ -19,7 +19,7 @@ async function copyPin(pin) {
 
 export default function IssuedPinDialog({ guest, onClose }) {
     return (
-        <Dialog title={t('guests.pinTitle', { name: guest.name })} width={440} onClose={onClose}>
+        <Dialog title={t('guests.pinTitle', { name: guest.name })} width={440} closesOnScrim={false} onClose={onClose}>
             <Text variant="display" testID="guest-pin" selectable style={styles.pin}>
                 {guest.pin}
             </Text>

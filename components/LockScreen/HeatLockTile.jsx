@@ -14,6 +14,10 @@ export default function HeatLockTile({ tile, canControl }) {
     const idleText = t(tile.body.missing ? 'equipment.missing' : 'heat.heatNow');
 
     function handleRun() {
+        // A double tap that stops a run must not relight the heater.
+        if (run.state === 'done' && run.variables === false) {
+            return;
+        }
         if (!heatRun) {
             run.start();
         } else if (heatRun.startedBy === 'tile') {
@@ -26,7 +30,7 @@ export default function HeatLockTile({ tile, canControl }) {
     return (
         <LockTile
             tile={tile}
-            subtitle={heatRun ? describeRunProgress(heatRun, now) : idleText}
+            subtitle={heatRun ? describeRunProgress(heatRun, canControl ? now : null) : idleText}
             isActive={heatRun !== null}
             runState={run.state}
             disabled={!canControl || tile.body.missing}

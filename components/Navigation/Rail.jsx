@@ -1,6 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { SECOND_MS } from '../../common/durations';
 import {
     ActivityIcon,
     FlameIcon,
@@ -31,6 +32,15 @@ const OWNER_DESTINATIONS = [
     { name: 'settings', path: '/panel/settings', icon: SettingsIcon },
 ];
 
+const UNANSWERED_LOCK_MS = 10 * SECOND_MS;
+
+/** Someone who taps Lock may walk away without seeing the question about unsaved changes. */
+async function lockAfterConfirmation() {
+    const timer = setTimeout(lockPanel, UNANSWERED_LOCK_MS);
+    await confirmDiscard(lockPanel);
+    clearTimeout(timer);
+}
+
 export default function Rail() {
     const currentPath = usePathname();
     const destinations = useIsOwner() ? OWNER_DESTINATIONS : [HOME];
@@ -60,7 +70,7 @@ export default function Rail() {
                     icon={LockIcon}
                     label={t('navigation.lock')}
                     style={[styles.item, styles.lockItem]}
-                    onPress={() => confirmDiscard(lockPanel)}
+                    onPress={lockAfterConfirmation}
                 />
             </View>
         </SafeAreaView>

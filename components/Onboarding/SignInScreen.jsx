@@ -2,41 +2,41 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useBackKey } from '../../hooks/hardwareKeys';
-import { chooseFace, useFace } from '../../hooks/session';
+import { setDeviceMode, useDeviceMode } from '../../hooks/session';
 import { t } from '../../locales';
 import SegmentedControl from '../SegmentedControl';
 import Text from '../Text';
 import OnboardingScreen from './OnboardingScreen';
 import SignInForm from './SignInForm';
 
-const FACES = ['kiosk', 'phone'];
+const DEVICE_MODES = ['kiosk', 'phone'];
 
 export default function SignInScreen() {
-    const face = useFace();
+    const deviceMode = useDeviceMode();
     const [{ mode, email }, setStep] = useState({ mode: 'password', email: '' });
     useBackKey(() => setStep({ mode: 'password', email }), mode !== 'password');
 
-    const faceChoice = (
-        <View style={styles.faceChoice}>
+    const deviceModeChoice = (
+        <View style={styles.deviceModeChoice}>
             <Text variant="caption" tone="muted">
-                {t('signIn.faceLabel')}
+                {t('signIn.deviceModeLabel')}
             </Text>
             <SegmentedControl
-                label={t('signIn.faceLabel')}
-                options={FACES.map((value) => ({ value, label: t(`signIn.faces.${value}`) }))}
-                value={face}
-                onChange={chooseFace}
+                label={t('signIn.deviceModeLabel')}
+                options={DEVICE_MODES.map((value) => ({ value, label: t(`signIn.deviceModes.${value}`) }))}
+                value={deviceMode}
+                onChange={setDeviceMode}
             />
         </View>
     );
 
     return (
-        <OnboardingScreen title={t(`signIn.modes.${mode}.title`)} aside={faceChoice}>
+        <OnboardingScreen title={t(`signIn.modes.${mode}.title`)} aside={deviceModeChoice}>
             <SignInForm key={mode} mode={mode} initialEmail={email} onChangeMode={setStep} />
         </OnboardingScreen>
     );
 }
 
 const styles = StyleSheet.create({
-    faceChoice: { gap: SPACING.sm },
+    deviceModeChoice: { gap: SPACING.sm },
 });

@@ -1,8 +1,8 @@
-import { Suspense, useState } from 'react';
+import { Suspense, useEffect, useRef, useState } from 'react';
 import { MINUTE_MS } from '../../common/durations';
 import { useIdleTimeout } from '../../hooks/idle';
 import { usePinLockoutSeconds } from '../../hooks/kiosk';
-import { verifyPin } from '../../hooks/pinSession';
+import { endPinSession, verifyPin } from '../../hooks/pinSession';
 import { t } from '../../locales';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -19,13 +19,26 @@ export default function PinDialog({ title, onSession, onClose }) {
     const [isResettingPin, setIsResettingPin] = useState(false);
     const lockoutSeconds = usePinLockoutSeconds();
     const lockoutMessage = lockoutSeconds > 0 ? t('pin.lockout', { seconds: lockoutSeconds }) : null;
+    const isOpenRef = useRef(true);
     useIdleTimeout(CLOSE_AFTER_IDLE_MS, onClose);
+
+    useEffect(() => {
+        isOpenRef.current = true;
+        return () => {
+            isOpenRef.current = false;
+        };
+    }, []);
+
+    // A reply that arrives after Cancel must not unlock a panel that its user has left.
+    function handleSession(pinSession) {
+        return isOpenRef.current ? onSession(pinSession) : endPinSession(pinSession);
+    }
 
     if (isResettingPin && !lockoutMessage) {
         return (
             <Dialog title={t('pin.resetTitle')} width={460} onClose={onClose}>
                 <Suspense fallback={<LoadingState />}>
-                    <ForgotPinForm onSession={onSession} onCancel={() => setIsResettingPin(false)} />
+                    <ForgotPinForm onSession={handleSession} onCancel={() => setIsResettingPin(false)} />
                 </Suspense>
             </Dialog>
         );
@@ -37,7 +50,7 @@ export default function PinDialog({ title, onSession, onClose }) {
                     key={Boolean(lockoutMessage)}
                     title={title}
                     lockoutMessage={lockoutMessage}
-                    onSubmit={async (pin) => onSession(await verifyPin(pin))}
+                    onSubmit={async (pin) => handleSession(await verifyPin(pin))}
                 />
                 <ButtonRow justifyContent="space-around">
                     <Button

@@ -62,7 +62,7 @@ export default function PinPad({ title, hint, lockoutMessage, onSubmit }) {
             </Text>
         </Touchable>
     );
-    const problem = lockoutMessage ?? errorMessage;
+    const errorText = lockoutMessage ?? errorMessage;
 
     return (
         <View style={styles.pad}>
@@ -72,11 +72,11 @@ export default function PinPad({ title, hint, lockoutMessage, onSubmit }) {
             <PinDots digitCount={pin.length} />
             <Text
                 variant="caption"
-                tone={problem ? 'error' : 'muted'}
+                tone={errorText ? 'error' : 'muted'}
                 aria-live="polite"
                 style={[styles.centred, styles.message]}
             >
-                {problem ?? hint}
+                {errorText ?? hint}
             </Text>
             <View style={[styles.keys, { gap, width: 3 * keySize + 2 * gap + 1 }]}>
                 {[...'123456789'].map(renderDigitKey)}

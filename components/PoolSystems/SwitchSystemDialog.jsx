@@ -1,5 +1,6 @@
 import { ControllerIcon } from '../../constants/icons';
 import { SPACING } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/connection';
 import { useControllers } from '../../hooks/controllers';
 import { usePool } from '../../hooks/pool';
 import { t } from '../../locales';
@@ -12,6 +13,7 @@ import ScrollArea from '../ScrollArea';
 export default function SwitchSystemDialog({ onSelect, onClose }) {
     const { controllerId } = usePool();
     const controllersQuery = useControllers();
+    const isOffline = useIsOffline();
 
     function selectSystem(id) {
         if (id !== controllerId) {
@@ -30,7 +32,7 @@ export default function SwitchSystemDialog({ onSelect, onClose }) {
                                 key={controller.id}
                                 icon={ControllerIcon}
                                 title={controller.name}
-                                subtitle={describeController(controller)}
+                                subtitle={describeController(controller, isOffline)}
                                 isSelected={controller.id === controllerId}
                                 onPress={() => selectSystem(controller.id)}
                             />

@@ -11,7 +11,7 @@ export default function SystemRow({ controller, onPress }) {
             icon={ControllerIcon}
             accent={controller.online && !isOffline ? COLORS.success : null}
             title={controller.name}
-            subtitle={describeController(controller)}
+            subtitle={describeController(controller, isOffline)}
             disabled={isOffline}
             onPress={onPress}
         />

@@ -52,10 +52,12 @@ export default function SceneItemRow({ entry, target, controllerUnit, onChange }
                     />
                     <SegmentedControl
                         label={t('equipment.heaterMode', { name })}
-                        options={listHeaterModeOptions(target)}
+                        options={[{ value: null, label: t('scenes.keepHeat') }, ...listHeaterModeOptions(target)]}
                         value={entry.heaterMode}
                         style={styles.heaterModes}
-                        onChange={(heaterMode) => onChange({ heaterMode })}
+                        onChange={(heaterMode) =>
+                            onChange({ heaterMode, setpoint: heaterMode && (entry.setpoint ?? target.setpoint) })
+                        }
                     />
                 </View>
             )}

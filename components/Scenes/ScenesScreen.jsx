@@ -10,8 +10,8 @@ import SceneForm from './SceneForm';
 
 export default function ScenesScreen() {
     const scenesQuery = useScenes();
-    const editor = useEditor(scenesQuery.data);
     const status = useStatus();
+    const editor = useEditor(scenesQuery.data, status.controller?.id);
     return (
         <ListDetailScreen
             texts={t('scenes.list')}

@@ -8,7 +8,7 @@ import { COLORS } from '../../constants/theme';
 import { BlurTargetContext } from '../../hooks/dialogStack';
 import { useOrientationLock } from '../../hooks/display';
 import { reportUserInput } from '../../hooks/idle';
-import { useFace, useIsLinkedKiosk } from '../../hooks/session';
+import { useDeviceMode, useIsLinkedKiosk } from '../../hooks/session';
 import ConfirmationHost from './ConfirmationHost';
 import KioskDisplay from './KioskDisplay';
 import PageLayer from './PageLayer';
@@ -22,10 +22,10 @@ function observeTouch() {
 
 /** Stacks the app's layers, from the bottom: the current route, dialogs, toasts and night dimming. */
 export default function Viewport({ children }) {
-    const face = useFace();
+    const deviceMode = useDeviceMode();
     const isLinkedKiosk = useIsLinkedKiosk();
     const blurTarget = useRef(null);
-    useOrientationLock(face);
+    useOrientationLock(deviceMode);
 
     return (
         <View style={styles.viewport} onStartShouldSetResponderCapture={observeTouch}>

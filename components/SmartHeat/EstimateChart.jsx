@@ -7,17 +7,17 @@ import { t } from '../../locales';
 import { formatSetpoint } from '../../utils/temperatureText';
 import { formatPoolTime } from '../../utils/time';
 
-const HEIGHT = 88;
+const HEIGHT = 76;
 const PLOT = { top: 8, bottom: 64, inset: 2 };
 const MIN_LABEL_DISTANCE = 56;
 const LABEL_HALF_WIDTH = 20;
 // The wait before a run can be days long, so it gets at most this share of the width.
-const MAX_WAIT_SHARE = 0.3;
+const MAX_IDLE_FRACTION = 0.3;
 
 function createScales({ curve, startAt }, targetTemp, width) {
     const [firstTime, lastTime] = [Date.parse(curve[0].at), Date.parse(curve.at(-1).at)];
     const startTime = Math.max(firstTime, Date.parse(startAt));
-    const waitShare = Math.min(MAX_WAIT_SHARE, (startTime - firstTime) / (lastTime - firstTime));
+    const idleFraction = Math.min(MAX_IDLE_FRACTION, (startTime - firstTime) / (lastTime - firstTime));
     const temperatures = [targetTemp, targetTemp - 1, ...curve.map(({ temp }) => temp)];
     const [minTemp, maxTemp] = [Math.min(...temperatures), Math.max(...temperatures)];
 
@@ -25,8 +25,8 @@ function createScales({ curve, startAt }, targetTemp, width) {
         const time = Math.max(firstTime, Date.parse(isoTime));
         const share =
             time < startTime
-                ? (waitShare * (time - firstTime)) / (startTime - firstTime)
-                : waitShare + ((1 - waitShare) * (time - startTime)) / (lastTime - startTime);
+                ? (idleFraction * (time - firstTime)) / (startTime - firstTime)
+                : idleFraction + ((1 - idleFraction) * (time - startTime)) / (lastTime - startTime);
         return PLOT.inset + share * (width - 2 * PLOT.inset);
     }
 

@@ -38,7 +38,8 @@ export default function HeatActions({ schedule, run }) {
                 {...buttonProps}
                 label={t('heat.heatNow')}
                 isLoading={heatStart.state === 'running'}
-                disabled={!canControl}
+                // Heat now replaces Stop under the finger, so a double tap must not relight the heater.
+                disabled={!canControl || heatStop.state !== 'idle'}
                 onPress={() => heatStart.start(schedule.id)}
             />
             {isOwner && schedule.enabled && (
@@ -46,7 +47,7 @@ export default function HeatActions({ schedule, run }) {
                     {...buttonProps}
                     label={t(isSkipping ? 'heat.undoSkip' : 'heat.skipNext')}
                     isLoading={heatSkip.isPending}
-                    disabled={isOffline}
+                    disabled={isOffline || heatStop.state !== 'idle'}
                     onPress={() => heatSkip.mutate({ id: schedule.id, skip: !isSkipping })}
                 />
             )}

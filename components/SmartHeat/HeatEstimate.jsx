@@ -15,7 +15,7 @@ function describePendingEstimate({ isEnabled, error }) {
     return error ? getErrorMessage(error) : t('common.loading');
 }
 
-export default function HeatEstimate({ query, targetTemp }) {
+export default function HeatEstimate({ query, targetTemp, isScheduleEnabled }) {
     const { displayUnit } = usePool();
     const { isShort } = useLayout();
     const estimate = query.isEnabled ? query.data : undefined;
@@ -27,7 +27,7 @@ export default function HeatEstimate({ query, targetTemp }) {
         <View role="group" aria-label={t('heat.estimate.title')} style={styles.estimate}>
             {estimate ? (
                 <ItemSummary
-                    title={describeEstimateStart(estimate)}
+                    title={isScheduleEnabled ? describeEstimateStart(estimate) : t('heat.estimate.disabled')}
                     subtitle={describeEstimateBasis(estimate, displayUnit)}
                     warning={describeDelay(estimate)}
                 />

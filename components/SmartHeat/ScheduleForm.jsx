@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { CONTROL_WIDTH, SPACING } from '../../constants/theme';
@@ -41,6 +42,7 @@ export default function ScheduleForm({ schedule, onClose }) {
         ),
     });
     const values = useWatch({ control: form.control });
+    const [valuesByBodyId, setValuesByBodyId] = useState({});
     const estimateQuery = useHeatEstimate(buildEstimateRequest(values));
     const findBody = (bodyId) => allBodies.find(({ id }) => id === bodyId);
 
@@ -48,10 +50,19 @@ export default function ScheduleForm({ schedule, onClose }) {
         Object.entries(changes).forEach(([name, value]) => form.setValue(name, value, { shouldDirty: true }));
     }
 
+    // A spa's target must not carry over to the pool, but returning to a body brings its values back.
+    function selectBody(newBodyId) {
+        const { bodyId, targetTemp, keepWarmMinutes } = values;
+        setValuesByBodyId({ ...valuesByBodyId, [bodyId]: { bodyId, targetTemp, keepWarmMinutes } });
+        setValues(valuesByBodyId[newBodyId] ?? getBodyDefaults(findBody(newBodyId), controller.tempUnit));
+    }
+
     return (
         <FormFrame
             form={form}
-            summary={<HeatEstimate query={estimateQuery} targetTemp={values.targetTemp} />}
+            summary={
+                <HeatEstimate query={estimateQuery} targetTemp={values.targetTemp} isScheduleEnabled={values.enabled} />
+            }
             summarizedField="days"
             extraAction={
                 schedule && (
@@ -70,7 +81,7 @@ export default function ScheduleForm({ schedule, onClose }) {
                     options={bodies.map(({ id, kind }) => ({ value: id, label: getBodyName(kind) }))}
                     value={values.bodyId}
                     style={styles.bodyChoice}
-                    onChange={(bodyId) => setValues(getBodyDefaults(findBody(bodyId), controller.tempUnit))}
+                    onChange={selectBody}
                 />
             </FieldRow>
             <FieldRow label={t('heat.target')}>

@@ -10,8 +10,8 @@ import ScheduleForm from './ScheduleForm';
 
 export default function SmartHeatScreen() {
     const schedulesQuery = useHeatSchedules();
-    const editor = useEditor(schedulesQuery.data);
-    const { bodies, allBodies, isLive } = useStatus();
+    const { controller, bodies, allBodies, isLive } = useStatus();
+    const editor = useEditor(schedulesQuery.data, controller?.id);
 
     function renderSchedule(schedule) {
         const body = allBodies.find(({ id }) => id === schedule.bodyId);

@@ -48,7 +48,7 @@ export const navigation = {
 export const errors = {
     ...ERROR_MESSAGES,
     network: 'No connection. Check the network and try again.',
-    pump_in_use: 'The spa is using the pump. Switch the spa off first.',
+    pump_in_use: `${ERROR_MESSAGES.controller_timeout} The spa is using the pump, so try switching it off first.`,
     pin_mismatch: 'The two PINs differ. Start again.',
     billing_unavailable:
         'Purchases are not available in this version. Ask whoever runs your Lanai server to activate your subscription.',

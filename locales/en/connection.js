@@ -8,6 +8,7 @@ export const connection = {
     offlineSince: 'Pool system offline since %{time}',
     neverSeen: 'Pool system not reached yet',
     lastSeenOn: 'That was on %{day}.',
+    lastContact: 'Last contact: %{time}.',
     titles: {
         connecting: 'Connecting to the pool system…',
         waiting_for_tablet: 'Waiting for your wall tablet',
@@ -16,9 +17,8 @@ export const connection = {
     reasons: {
         connecting: 'This usually takes a few seconds.',
         unreachable: 'Check its power, its network connection and its address.',
-        wrong_password: 'It refused the password. Correct it in the pool system’s details on your phone.',
-        wrong_device:
-            'A different controller now answers at its address. Check the pool system’s details on your phone.',
+        wrong_password: 'It refused the password. Check the ScreenLogic password entered for it.',
+        wrong_device: 'A different controller now answers at its address. Check the address entered for it.',
         syncing: 'Its gateway is still reading from the control panel. Give it a minute.',
         address_in_use: 'Another pool system is already connected at this address.',
         address_not_allowed:

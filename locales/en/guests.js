@@ -16,6 +16,7 @@ export const guests = {
     access: { upcoming: 'Starts %{date}', expired: 'Ended %{date}', revoked: 'Revoked' },
     validity: 'When the PIN works',
     presets: { always: 'Always', today: 'Today', week: '7 days' },
+    datePlaceholder: 'YYYY-MM-DD',
     firstDay: 'First day (optional)',
     lastDay: 'Last day (optional)',
     pin: 'PIN',

@@ -1,7 +1,7 @@
 export const signIn = {
     tagline: 'Your pool and spa, on the wall and in your pocket.',
-    faceLabel: 'Use this device as',
-    faces: { kiosk: 'Wall panel', phone: 'Phone' },
+    deviceModeLabel: 'Use this device as',
+    deviceModes: { kiosk: 'Wall panel', phone: 'Phone' },
     modes: {
         password: { title: 'Sign in', submit: 'Sign in', link: 'Back to sign in' },
         code: { title: 'Sign in with a code', submit: 'Sign in', link: 'Use a code' },

@@ -25,6 +25,7 @@ export const scenes = {
     turnsOn: 'Turns on',
     turnsOff: 'Turns off',
     unchanged: 'Left as it is',
+    keepHeat: 'As it is',
     keepTheme: 'Keep its colour',
     delete: {
         label: 'Delete',

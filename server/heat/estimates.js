@@ -134,6 +134,10 @@ export function summarizeRun(run, context) {
         bodyId: body.id,
         state: getRunState(run, request, { ...context, body }),
         startedBy: request.startedBy,
+        requests: (run.ending ? [request] : run.requests).map(({ scheduleId, startedBy }) => ({
+            scheduleId,
+            startedBy,
+        })),
         targetTemp,
         startTemp: run.startTemp,
         startedAt: run.startedAt,

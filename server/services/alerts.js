@@ -1,11 +1,12 @@
 import { Op } from 'sequelize';
 import { DAY_MS } from '../../common/durations.js';
+import { formatZonedTime } from './zonedTime.js';
 
 const MAX_LISTED_ALERTS = 100;
 const DELIVERY_RETRY_PERIOD_MS = DAY_MS;
 
 /** `sendPush({ token, platform, title, message })` is handed in; without it alerts go by e-mail and in the app only. */
-export function createAlertService({ database, clock, live, tasks, mailer, sendPush }) {
+export function createAlertService({ database, clock, live, tasks, mailer, sendPush, equipment }) {
     const { Account, Alert, PushRegistration, Token } = database;
     const deliveringAlertIds = new Set();
 
@@ -71,13 +72,18 @@ export function createAlertService({ database, clock, live, tasks, mailer, sendP
         }
     }
 
-    function listAlerts(accountId) {
-        return Alert.findAll({
+    async function listAlerts(accountId) {
+        const alerts = await Alert.findAll({
             attributes: ['id', 'kind', 'title', 'message', 'controllerId', 'at', 'read'],
             where: { accountId },
             order: [['id', 'DESC']],
             limit: MAX_LISTED_ALERTS,
             raw: true,
+        });
+        return alerts.map((alert) => {
+            const controller =
+                equipment.findController(alert.controllerId) ?? equipment.listAccountControllers(accountId)[0];
+            return { ...alert, at: formatZonedTime(alert.at, controller?.timeZone) };
         });
     }
 

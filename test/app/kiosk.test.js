@@ -140,7 +140,7 @@ describe('routes', () => {
     test.each([
         ['Scenes', '/panel/scenes', 'Evening'],
         ['Smart heat', '/panel/heat', 'Spa 100° by 18:00'],
-        ['Guests', '/panel/guests', 'Maya'],
+        ['Guests', '/panel/guests', 'Neighbour'],
         ['Favourites', '/panel/favourites', '2 of 12'],
         ['Activity', '/panel/activity', 'Pool turned on'],
         ['Settings', '/panel/settings', 'Auto-lock'],

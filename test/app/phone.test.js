@@ -29,7 +29,7 @@ describe('routes', () => {
     test.each([
         ['/phone/scenes', ['Scenes'], '1 item · On the lock screen'],
         ['/phone/heat', ['Heat'], 'Spa 100° by 18:00'],
-        ['/phone/guests', ['Guests'], 'Maya'],
+        ['/phone/guests', ['Guests'], 'Neighbour'],
         ['/phone/account', ['Account'], 'owner@lanai.test'],
         ['/phone/favourites', ['Account', 'Favourites'], '2 of 12'],
         ['/phone/activity', ['Account', 'Activity'], 'Pool turned on'],
@@ -73,16 +73,16 @@ describe('editors', () => {
 
     test('a guest’s role is chosen in the native picker', async () => {
         await openEditor('Guests', 'Add guest');
-        await fillField('Name', 'Sam');
+        await fillField('Name', 'Visitor');
         selectPickerOption('Role', 'Pool service');
         await pressButton('Save');
 
-        await waitFor(() => expect(server.household.guests).toMatchObject([{ name: 'Sam', role: 'service' }]));
+        await waitFor(() => expect(server.household.guests).toMatchObject([{ name: 'Visitor', role: 'service' }]));
     });
 
     test('Copy puts a new guest’s PIN on the clipboard', async () => {
         await openEditor('Guests', 'Add guest');
-        await fillField('Name', 'Sam');
+        await fillField('Name', 'Visitor');
         await pressButton('Save');
         await pressButton('Copy');
 

@@ -36,7 +36,7 @@ test('acceptance 2: the pool switch shows on, and the status confirms it', async
 });
 
 test('acceptance 3: a new guest’s PIN opens the Dashboard without Settings', async ({ panel }) => {
-    const pin = await addGuest(panel, 'Maya');
+    const pin = await addGuest(panel, 'Neighbour');
     await openScreen(panel, 'Lock');
     await unlockKiosk(panel, pin);
     await expect(getSwitch(panel, 'Pool')).toBeEnabled();
@@ -46,9 +46,9 @@ test('acceptance 3: a new guest’s PIN opens the Dashboard without Settings', a
 test('acceptance 4: a revoked guest’s PIN is no longer valid', async ({ household, panel }) => {
     const { pin } = await createGuest(household);
     await openScreen(panel, 'Guests');
-    await pressButton(panel, /^Maya/);
+    await pressButton(panel, /^Neighbour/);
     await pressAndConfirm(panel, 'Revoke');
-    await expect(getButton(panel, /^Maya/)).toContainText('Revoked');
+    await expect(getButton(panel, /^Neighbour/)).toContainText('Revoked');
     await openScreen(panel, 'Lock');
     await attemptUnlock(panel, pin);
     await expect(panel.getByRole('dialog')).toContainText('Access code no longer valid.');

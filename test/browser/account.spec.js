@@ -1,3 +1,5 @@
+import { toHomeNetworkAddress } from '../../dev/nodeSockets.js';
+import { startSimulatedTablet } from '../../dev/tabletLink.js';
 import {
     chooseNewPin,
     fillFields,
@@ -14,7 +16,6 @@ import {
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { createScene, createSchedule } from './support/records.js';
-import { interceptLiveEvents } from './support/traffic.js';
 
 async function openAccountItem(phone, name) {
     await openScreen(phone, 'Account');
@@ -60,10 +61,7 @@ test('a failed connection test says why and offers no Save', async ({ stack, pho
 });
 
 test('a system that only a tablet can reach can be saved', async ({ stack, phone }) => {
-    const { address } = await stack.createSimulator();
-    await phone.route('/controllers/test', (route) =>
-        route.fulfill({ json: { reachable: false, reason: 'waiting_for_tablet' } }),
-    );
+    const address = toHomeNetworkAddress((await stack.createSimulator()).address);
     await openAccountItem(phone, 'Add pool system');
     await pressButton(phone, /^Pentair IntelliCenter/);
     await fillFields(phone, { Name: 'Cabin', Address: address, 'Time zone': 'los angeles' });
@@ -74,14 +72,17 @@ test('a system that only a tablet can reach can be saved', async ({ stack, phone
     await expect(phone.getByRole('heading', { name: 'Cabin', level: 1 })).toBeVisible();
 });
 
-test('an offline wall tablet is not reported as an offline pool system', async ({ household, openDevice }) => {
-    function reportTabletOffline(_eventName, payload) {
-        Object.assign(payload?.controller ?? {}, { online: false, offlineReason: 'tablet_offline' });
-    }
-    const phone = await openDevice('phone', {
-        token: household.owner.token,
-        beforeLoad: (page) => interceptLiveEvents(page, reportTabletOffline),
+test('the phone tells an offline pool system from an offline wall tablet', async ({ stack, openDevice }) => {
+    const { owner, pool, kiosk } = await stack.createHousehold({
+        getAddress: toHomeNetworkAddress,
+        waitsForOnline: false,
     });
+    const tablet = await startSimulatedTablet({ serverUrl: stack.url, kioskToken: kiosk.token });
+    const phone = await openDevice('phone', { token: owner.token });
+    await expect(getSwitch(phone, 'Pool')).toBeEnabled();
+    await pool.simulator.powerOff();
+    await expect(phone.getByRole('alert')).toHaveText(/^Pool system offline since/);
+    tablet.stop();
     await expect(phone.getByRole('alert')).toHaveText(/^The wall tablet is offline/);
 });
 

@@ -22,7 +22,7 @@ test('the log says who turned the heater on', async ({ household, phone }) => {
     const log = await openActivityLog(phone);
     await expect(log).toContainText(/Waterfall turned on.*At the controller/);
     await getRadio(phone, 'Heat only').click();
-    await expect(log).toContainText(/Spa heater turned on.*Maya at Wall panel/);
+    await expect(log).toContainText(/Spa heater turned on.*Neighbour at Wall panel/);
     await expect(log).not.toContainText('Waterfall');
 });
 

@@ -65,7 +65,7 @@ test('a pool that cannot start while the spa runs says why', async ({ household,
     await unlockKiosk(page);
     await expect(getSwitch(page, 'Spa')).toBeChecked();
     await getSwitch(page, 'Pool').click();
-    await expect(getToast(page)).toHaveText('The spa is using the pump. Switch the spa off first.');
+    await expect(getToast(page)).toHaveText(/^Pool system did not respond\. The spa is using the pump/);
 });
 
 test('choosing a theme turns the light on in that theme', async ({ household: { pool }, panel }) => {

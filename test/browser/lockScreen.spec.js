@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '../../common/durations.js';
+import { OWNER_PIN } from '../support/households.js';
 import {
+    attemptUnlock,
     fillFields,
     getButton,
     getLockTiles,
@@ -163,10 +165,10 @@ test('neither guests nor the PIN session reach the tablet’s storage', async ({
     const page = await openKiosk();
     const [pinResponse] = await Promise.all([page.waitForResponse('/kiosk/pin'), unlockKiosk(page)]);
     await openScreen(page, 'Guests');
-    await expect(getButton(page, /^Maya/)).toBeVisible();
+    await expect(getButton(page, /^Neighbour/)).toBeVisible();
     household.pool.model.setAirTemp(91);
     await expect.poll(() => readStorage(page)).toMatch(/airTemp\\":91/);
-    expect(await readStorage(page)).not.toContain('Maya');
+    expect(await readStorage(page)).not.toContain('Neighbour');
     expect(await readStorage(page)).not.toContain((await pinResponse.json()).token);
 });
 
@@ -192,4 +194,20 @@ test.describe('after a render error', () => {
         await unlockKiosk(page);
         await expect(getSwitch(page, 'Waterfall')).toBeChecked();
     });
+});
+
+test('a PIN whose reply arrives after Cancel does not unlock', async ({ openKiosk }) => {
+    const page = await openKiosk();
+    await page.route('**/kiosk/pin', (route) => pressButton(page, 'Cancel').then(() => route.continue()));
+    await Promise.all([page.waitForResponse('**/kiosk/session'), attemptUnlock(page, OWNER_PIN)]);
+    await expect(getButton(page, 'Unlock')).toBeVisible();
+});
+
+test('Lock locks even if the question about unsaved changes goes unanswered', async ({ panel }) => {
+    await openScreen(panel, 'Scenes');
+    await pressButton(panel, 'Save current setup');
+    await fillFields(panel, { Name: 'Unsaved' });
+    await openScreen(panel, 'Lock');
+    await expect(getButton(panel, 'Keep editing')).toBeVisible();
+    await expect(getButton(panel, 'Unlock')).toBeVisible();
 });

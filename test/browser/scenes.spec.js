@@ -9,7 +9,7 @@ import {
     pressButton,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { createScene } from './support/records.js';
+import { createScene, createSchedule } from './support/records.js';
 
 test('a saved setup is recalled from the dashboard, except its unticked items', async ({
     household: { pool },
@@ -33,11 +33,12 @@ test('a saved setup is recalled from the dashboard, except its unticked items', 
 });
 
 test('a partial failure gives the count and the names', async ({ household, panel }) => {
-    await createScene(household);
-    const outcome = { result: 'failed', itemCount: 5, failedCount: 2, failedNames: ['Spa', 'Waterfall'] };
-    await panel.route(/\/run$/, (route) => route.fulfill({ json: outcome }));
+    await createScene(household, { circuitNames: ['Waterfall', 'Spa Jets', 'Cleaner'] });
+    household.pool.model.circuits.splice(-2);
+    household.pool.model.emit('change');
+    await expect(getSwitch(panel, 'Cleaner')).toBeHidden();
     await pressButton(panel, 'Run Evening soak');
-    await expect(getToast(panel)).toHaveText('2 of 5 items failed: Spa, Waterfall');
+    await expect(getToast(panel)).toHaveText('2 of 3 items failed: Spa Jets, Cleaner');
 });
 
 test.describe('in the editor', () => {
@@ -89,4 +90,25 @@ test.describe('in the editor', () => {
         await pressAndConfirm(panel, 'Delete');
         await expect(getButton(panel, 'Create one')).toBeVisible();
     });
+});
+
+test('a setup saved during a heat run leaves the heater as it is', async ({ household, panel }) => {
+    const { api } = household.owner;
+    const { id, bodyId } = await createSchedule(household);
+    await api.post(`/heat-schedules/${id}/run`);
+    await expect(panel.getByText('Heating since')).toBeVisible();
+    await pressButton(panel.getByRole('region', { name: 'Scenes' }), 'Create one');
+    await fillFields(panel, { Name: 'Soak' });
+    await pressButton(panel, 'Save');
+    await expect(getButton(panel, 'Save')).toBeHidden();
+    const [{ items }] = await api.get('/scenes');
+    expect(items.find(({ targetId }) => targetId === bodyId)).toMatchObject({ heaterMode: null, setpoint: null });
+});
+
+test('an open editor closes when its pool system is removed elsewhere', async ({ stack, household, phone }) => {
+    await stack.addPool(household.owner, { name: 'Courtyard' });
+    await openScreen(phone, 'Scenes');
+    await pressButton(phone, 'Save current setup');
+    await household.owner.api.delete(`/controllers/${household.pool.id}`);
+    await expect(getButton(phone, 'Create one')).toBeVisible();
 });

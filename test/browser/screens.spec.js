@@ -23,28 +23,32 @@ test.describe.configure({ timeout: 300_000 });
 const HEAT_SCREEN_NAMES = { kiosk: 'Smart heat', phone: 'Heat' };
 
 /** Audits Scenes, Smart heat and Guests, with the first item's editor open if there is one. */
-async function auditListScreens(page, face, sampleName) {
-    const auditScreen = createScreenAuditor(page, face);
-    for (const [name, label] of Object.entries({ scenes: 'Scenes', heat: HEAT_SCREEN_NAMES[face], guests: 'Guests' })) {
+async function auditListScreens(page, deviceMode, sampleName) {
+    const auditScreen = createScreenAuditor(page, deviceMode);
+    for (const [name, label] of Object.entries({
+        scenes: 'Scenes',
+        heat: HEAT_SCREEN_NAMES[deviceMode],
+        guests: 'Guests',
+    })) {
         const heading = page.getByRole('heading', { name: label, level: 1 });
         await openScreen(page, label);
         await expect(heading).toBeVisible();
-        if (sampleName === 'empty' || face === 'phone') {
+        if (sampleName === 'empty' || deviceMode === 'phone') {
             await auditScreen(`${sampleName}-${name}`, heading);
         }
         if (sampleName !== 'empty') {
             await page.getByRole('group').getByRole('button').first().click();
             await auditScreen(`${sampleName}-${name}-editor`, getButton(page, 'Save'));
-            await pressButton(page, face === 'phone' ? 'Close' : 'Cancel');
+            await pressButton(page, deviceMode === 'phone' ? 'Close' : 'Cancel');
         }
     }
 }
 
 /** Audits the dialog that each of `buttonsByName` opens. */
-async function auditDialogs(page, face, buttonsByName) {
+async function auditDialogs(page, deviceMode, buttonsByName) {
     for (const [name, buttonName] of Object.entries(buttonsByName)) {
         await pressButton(page, buttonName);
-        await createScreenAuditor(page, face)(`dialog-${name}`, page.getByRole('dialog'));
+        await createScreenAuditor(page, deviceMode)(`dialog-${name}`, page.getByRole('dialog'));
         await page.keyboard.press('Escape');
     }
 }
@@ -92,13 +96,13 @@ for (const [sampleName, { poolOptions, populate }] of Object.entries(SAMPLE_HOUS
     });
 }
 
-for (const face of ['kiosk', 'phone']) {
-    test(`the ${face} sign-in screens are accessible and unclipped`, async ({ stack, openDevice }) => {
-        const page = await openDevice(face);
-        const auditScreen = createScreenAuditor(page, face);
+for (const deviceMode of ['kiosk', 'phone']) {
+    test(`the ${deviceMode} sign-in screens are accessible and unclipped`, async ({ stack, openDevice }) => {
+        const page = await openDevice(deviceMode);
+        const auditScreen = createScreenAuditor(page, deviceMode);
         await auditScreen('sign-in', getField(page, 'Password'));
         await pressButton(page, 'Create an account');
-        await enterMailedCode(page, stack.mail, `new-${face}-${Date.now()}@lanai.test`);
+        await enterMailedCode(page, stack.mail, `new-${deviceMode}-${Date.now()}@lanai.test`);
         await pressButton(page, 'Create account');
         await auditScreen('sign-up', page.getByText('Enter your password.'));
     });
@@ -112,10 +116,10 @@ test('banners and alerts leave Home accessible and unclipped', async ({
 }) => {
     const alert = { kind: 'heat_failed', title: 'Spa heating failed', message: 'The water is not warming.' };
     await pool.simulator.powerOff();
-    for (const [face, page] of Object.entries({ kiosk: panel, phone })) {
+    for (const [deviceMode, page] of Object.entries({ kiosk: panel, phone })) {
         await stack.getActive().services.alerts.raiseAlert({ accountId: owner.id, controllerId: pool.id, ...alert });
-        await createScreenAuditor(page, face)('banners', page.getByText('Pool system offline since'));
-        await auditDialogs(page, face, { 'unread-alerts': 'View' });
+        await createScreenAuditor(page, deviceMode)('banners', page.getByText('Pool system offline since'));
+        await auditDialogs(page, deviceMode, { 'unread-alerts': 'View' });
     }
 });
 
@@ -148,7 +152,7 @@ test('every kiosk dialog is accessible and unclipped', async ({ household, openK
     await auditDialogs(page, 'kiosk', { 'switch-controller': /^Switch controller/, circuits: /^Lights and features/ });
     await openScreen(page, 'Guests');
     await pressButton(page, 'Add guest');
-    await fillFields(page, { Name: 'Maya' });
+    await fillFields(page, { Name: 'Neighbour' });
     await auditDialogs(page, 'kiosk', { discard: 'Cancel', 'guest-pin': 'Save' });
 });
 

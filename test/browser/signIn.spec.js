@@ -30,7 +30,7 @@ test('a new owner gets from an empty database to a guest running the spa', async
     await pressButton(phone, 'Test connection');
     await pressButton(phone, 'Save');
     await expect(getSwitch(phone, 'Spa')).toBeEnabled();
-    const guestPin = await addGuest(phone, 'Maya');
+    const guestPin = await addGuest(phone, 'Neighbour');
 
     const kiosk = await openDevice('kiosk');
     await signIn(kiosk, credentials);

@@ -71,3 +71,31 @@ test('an alert arrives by push and stays on Home until it is read', async ({
     await expect(getRegion(phone, 'Pool')).toBeVisible();
     await expect(phone.getByRole('alert')).toBeHidden();
 });
+
+test('Skip next on the dashboard stays with its schedule when another becomes the next', async ({
+    household,
+    panel,
+}) => {
+    await createSchedule(household, { readyBy: '07:00' });
+    await createSchedule(household);
+    await pressButton(panel, /^Spa 102°/);
+    await pressButton(panel, 'Skip next');
+    await expect(getButton(panel, 'Undo skip')).toBeVisible();
+});
+
+test('two schedules in one run both show as heating', async ({ household, panel }) => {
+    for (const readyBy of ['07:00', '19:00']) {
+        const { id } = await createSchedule(household, { readyBy });
+        await household.owner.api.post(`/heat-schedules/${id}/run`);
+    }
+    await openScreen(panel, 'Smart heat');
+    await expect(getButton(panel, 'Stop')).toHaveCount(2);
+});
+
+test('returning to a body brings back the target chosen for it', async ({ phone }) => {
+    await pressButton(getRegion(phone, 'Smart heat'), 'Create one');
+    await pressButton(phone, 'Decrease Target');
+    await getRadio(phone, 'Pool').click();
+    await getRadio(phone, 'Spa').click();
+    await expect(phone.getByRole('dialog')).toContainText('99°');
+});

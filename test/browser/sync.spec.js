@@ -40,10 +40,10 @@ test('schedules sync both ways', async ({ household, panel, phone }) => {
 
 test('guests sync both ways', async ({ panel, phone }) => {
     await openScreen(phone, 'Guests');
-    await addGuest(panel, 'Maya');
-    await expect(getButton(phone, /^Maya/)).toBeVisible();
-    await addGuest(phone, 'Noah');
-    await expect(getButton(panel, /^Noah/)).toBeVisible();
+    await addGuest(panel, 'Neighbour');
+    await expect(getButton(phone, /^Neighbour/)).toBeVisible();
+    await addGuest(phone, 'Babysitter');
+    await expect(getButton(panel, /^Babysitter/)).toBeVisible();
 });
 
 test('favourites sync both ways', async ({ panel, phone }) => {
@@ -62,7 +62,7 @@ test('revoking a guest on the phone locks their open session', async ({ househol
     const kiosk = await openKiosk();
     await unlockKiosk(kiosk, pin);
     await openScreen(phone, 'Guests');
-    await pressButton(phone, /^Maya.*Last used/);
+    await pressButton(phone, /^Neighbour.*Last used/);
     await pressAndConfirm(phone, 'Revoke');
     await expect(getButton(kiosk, 'Unlock')).toBeVisible();
 });

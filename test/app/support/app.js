@@ -66,7 +66,7 @@ export async function launchLockedKiosk({ kioskSettings, ...options } = {}) {
     const client = await createOwnerClient();
     const link = await client.post('/kiosks', { controllerId: server.household.controller.id, ownerPin: OWNER_PIN });
     Object.assign(server.household.kiosk, kioskSettings);
-    storeSession({ face: 'kiosk', token: link.token, kioskId: link.id });
+    storeSession({ deviceMode: 'kiosk', token: link.token, kioskId: link.id });
     const app = launchApp(options);
     await screen.findByText('Air 68°');
     await waitForIdleQueries();
@@ -87,7 +87,7 @@ export async function launchUnlockedKiosk(options) {
 }
 
 export async function launchSignedInPhone(options) {
-    storeSession({ face: 'phone', token: (await createOwnerClient()).token });
+    storeSession({ deviceMode: 'phone', token: (await createOwnerClient()).token });
     const app = launchApp({ size: PHONE_SIZE, ...options });
     await findSwitch('Spa', { disabled: false });
     await waitForIdleQueries();

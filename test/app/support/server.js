@@ -32,5 +32,5 @@ export async function addSampleItems() {
     await client.post('/scenes', { name: 'Evening', items, showOnLock: true });
     await client.post('/heat-schedules', schedule);
     await client.post('/commands', { targetType: 'body', targetId: getBody('pool').id, on: true });
-    return { guest: await client.post('/guests', { name: 'Maya', role: 'family' }) };
+    return { guest: await client.post('/guests', { name: 'Neighbour', role: 'family' }) };
 }

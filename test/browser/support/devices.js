@@ -11,7 +11,7 @@ export const VIEWPORTS = {
     ],
 };
 
-/** Returns the Playwright storage state of a signed-in device. `session` is `{ face, token, kioskId? }`. */
+/** Returns the Playwright storage state of a signed-in device. `session` is `{ deviceMode, token, kioskId? }`. */
 export function createStorageState(origin, session) {
     const value = JSON.stringify({ state: session, version: 0 });
     return { cookies: [], origins: [{ origin, localStorage: [{ name: 'lanai.session', value }] }] };

@@ -40,7 +40,7 @@ export const test = baseTest.extend({
     expectedConsoleMessages: [[], { option: true }],
 
     /**
-     * `openDevice(face, options)` opens the app in a new browser context, signed in if `options.token` is set.
+     * `openDevice(deviceMode, options)` opens the app in a new browser context, signed in if `options.token` is set.
      * The test fails if a page logs an unexpected error or warning.
      */
     async openDevice({ browser, stack, expectedConsoleMessages }, provide) {
@@ -48,13 +48,13 @@ export const test = baseTest.extend({
         const consoleProblems = [];
         await provide(
             async (
-                face,
+                deviceMode,
                 { token, kioskId = null, origin = stack.url, path = '/', beforeLoad, ...contextOptions } = {},
             ) => {
-                const storageState = token && createStorageState(origin, { face, token, kioskId });
+                const storageState = token && createStorageState(origin, { deviceMode, token, kioskId });
                 const context = await browser.newContext({
                     baseURL: origin,
-                    viewport: VIEWPORTS[face][0],
+                    viewport: VIEWPORTS[deviceMode][0],
                     storageState,
                     ...contextOptions,
                 });

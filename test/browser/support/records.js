@@ -19,7 +19,7 @@ export async function createSchedule({ owner, pool }, { kind = 'spa', ...fields 
 }
 
 export function createGuest({ owner }, fields) {
-    return owner.api.post('/guests', { name: 'Maya', role: 'guest', ...fields });
+    return owner.api.post('/guests', { name: 'Neighbour', role: 'guest', ...fields });
 }
 
 export async function addCircuitFavourites({ owner, pool }, circuitNames) {

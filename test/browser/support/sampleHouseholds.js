@@ -44,7 +44,7 @@ async function populateUsualHousehold(household, database) {
     await createSchedule(household, { targetTemp: 100, readyBy: '06:30', days: [1, 2, 3, 4, 5], enabled: false });
     await addCircuitFavourites(household, ['Pool light', 'Waterfall', 'Spa jets', 'Air blower']);
     await createGuest(household, { role: 'family' });
-    await createGuest(household, { name: 'Blue Wave Pools', role: 'service', startsAt: '2099-06-01' });
+    await createGuest(household, { name: 'Weekly cleaner', role: 'service', startsAt: '2099-06-01' });
 
     pool.model.setBody('pool', { on: true, waterTemp: 81 });
     await pool.waitForBody('pool', (body) => body.waterTemp === 81);
@@ -56,14 +56,14 @@ async function populateUsualHousehold(household, database) {
 }
 
 async function populateCrowdedHousehold(household) {
-    for (const [index, name] of listLongNames('Wednesday evening with Mona', 30).entries()) {
+    for (const [index, name] of listLongNames('Wednesday evening long soak', 30).entries()) {
         await createScene(household, { name, circuitNames: LONG_CIRCUIT_NAMES, showOnLock: index < 5 });
     }
     const schedule = await createSchedule(household, { showOnLock: true });
     await createSchedule(household, { kind: 'pool', targetTemp: 104 });
     await addCircuitFavourites(household, LONG_CIRCUIT_NAMES.slice(6, 12));
     await Promise.all(
-        listLongNames('Maximiliane Wolkenstein Ян🌴', 12).map((name) => createGuest(household, { name })),
+        listLongNames('Summer holiday guest Гость🌴', 12).map((name) => createGuest(household, { name })),
     );
     await household.owner.api.post(`/heat-schedules/${schedule.id}/run`);
     household.pool.model.setBody('spa', { waterTemp: 100 });

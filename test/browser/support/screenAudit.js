@@ -76,13 +76,13 @@ async function waitForStableDocument() {
     }
 }
 
-/** Returns `auditScreen(name, readyLocator)`, which checks the screen at each viewport of `face`. */
-export function createScreenAuditor(page, face) {
+/** Returns `auditScreen(name, readyLocator)`, which checks the screen at each viewport of `deviceMode`. */
+export function createScreenAuditor(page, deviceMode) {
     return async function auditScreen(name, readyLocator) {
         await expect(readyLocator).toBeVisible();
         await expect(page.getByRole('progressbar', { name: 'Loading…' })).toHaveCount(0);
-        for (const viewport of VIEWPORTS[face].toReversed()) {
-            const label = `${face}-${name}-${viewport.width}x${viewport.height}`;
+        for (const viewport of VIEWPORTS[deviceMode].toReversed()) {
+            const label = `${deviceMode}-${name}-${viewport.width}x${viewport.height}`;
             await test.step(label, async () => {
                 await page.setViewportSize(viewport);
                 await page.evaluate(waitForStableDocument);
@@ -92,7 +92,7 @@ export function createScreenAuditor(page, face) {
                 expect.soft(await findLayoutProblems(page), label).toEqual([]);
             });
         }
-        // A face has the same roles and labels at each of its sizes.
-        expect.soft(await findAxeViolations(page), `${face}-${name}`).toEqual([]);
+        // A device mode has the same roles and labels at each of its sizes.
+        expect.soft(await findAxeViolations(page), `${deviceMode}-${name}`).toEqual([]);
     };
 }

@@ -53,7 +53,7 @@ testBothServers('an owner session lasts until it is locked', async ({ kiosk, cre
 
 testBothServers('a guest PIN opens a guest session', async ({ phone, kiosk, newItems }) => {
     const { pin } = await phone.post('/guests', newItems['/guests']);
-    assertIncludes(await kiosk.post('/kiosk/pin', { pin }), { role: 'guest', guestName: 'Maya' });
+    assertIncludes(await kiosk.post('/kiosk/pin', { pin }), { role: 'guest', guestName: 'Neighbour' });
 });
 
 testBothServers('a revoked PIN is no longer valid', async ({ phone, kiosk, newItems }) => {

@@ -29,7 +29,7 @@ async function connectClients(testContext, url, credentials) {
             days: [getDistantDay()],
             showOnLock: true,
         },
-        '/guests': { name: 'Maya', role: 'family' },
+        '/guests': { name: 'Neighbour', role: 'family' },
     };
     return {
         ...{ url, credentials, createClient, phone, linkingClient, link, kiosk: createClient(link.token), live },

@@ -16,7 +16,7 @@ const TOKEN_GETTERS = {
     'an account token': ({ owner }) => owner.token,
     'an owner session': async ({ kiosk }) => (await kiosk.unlock()).token,
     'a guest session': async ({ owner, kiosk }) => {
-        const { pin } = await owner.api.post('/guests', { name: 'Sam', role: 'guest' });
+        const { pin } = await owner.api.post('/guests', { name: 'Visitor', role: 'guest' });
         return (await kiosk.unlock(pin)).token;
     },
     "another account's kiosk token": async () => {
