@@ -1,15 +1,23 @@
 import { DateTime, FixedOffsetZone, IANAZone } from 'luxon';
-import { MINUTE_MS } from '../../common/durations.js';
+import { DAY_MS } from '../../common/durations.js';
 
-// Asking Intl for an offset is slow, and each status asks several times about the present minute.
-const latestOffsetByZone = new Map();
+// Asking Intl for an offset is slow, and a status or a chart asks many times about the same few days.
+const steadyDayByZone = new Map();
 
-export function getUtcOffsetMinutes(time, zone) {
-    const minute = Math.floor(time / MINUTE_MS);
-    if (latestOffsetByZone.get(zone)?.minute !== minute) {
-        latestOffsetByZone.set(zone, { minute, offset: IANAZone.create(zone).offset(Number(time)) });
+export function getUtcOffsetMinutes(time, zoneName) {
+    const dayStart = Math.floor(time / DAY_MS) * DAY_MS;
+    const steadyDay = steadyDayByZone.get(zoneName);
+    if (steadyDay?.dayStart === dayStart) {
+        return steadyDay.offset;
     }
-    return latestOffsetByZone.get(zone).offset;
+    const zone = IANAZone.create(zoneName);
+    const offset = zone.offset(dayStart);
+    const hasClockChange = offset !== zone.offset(dayStart + DAY_MS);
+    if (hasClockChange) {
+        return zone.offset(Number(time));
+    }
+    steadyDayByZone.set(zoneName, { dayStart, offset });
+    return offset;
 }
 
 /** Formats `time` (epoch milliseconds, a Date or null) as ISO 8601 with the offset of `zone`. */
