@@ -4,7 +4,7 @@ import { SettingsError } from '../server/settings.js';
 const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/';
 const DUPLICATE_DATABASE = '42P04';
 
-export function getDatabaseUrl(databaseName) {
+function getDatabaseUrl(databaseName) {
     const url = new URL(SERVER_URL);
     url.pathname = `/${databaseName}`;
     return url.href;

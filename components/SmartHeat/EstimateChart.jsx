@@ -8,10 +8,10 @@ import { formatSetpoint } from '../../utils/temperatureText';
 import { formatPoolTime } from '../../utils/time';
 
 const HEIGHT = 76;
-const PLOT = { top: 8, bottom: 64, inset: 2 };
+const PLOT = { top: 8, bottom: HEIGHT - 24, inset: 2 };
 const MIN_LABEL_DISTANCE = 56;
 const LABEL_HALF_WIDTH = 20;
-// The wait before a run can be days long, so it gets at most this share of the width.
+// The wait before a run can be days long, so it gets at most this fraction of the width.
 const MAX_IDLE_FRACTION = 0.3;
 
 function createScales({ curve, startAt }, targetTemp, width) {

@@ -14,7 +14,15 @@ export function createKioskService({ database, clock, live, secrets, tokens, equ
             kiosk;
         const online = liveClients.isKioskOnline(id);
         return {
-            ...{ id, accountId, controllerId, name, tempUnit, autoLockMinutes, dimEnabled, dimStartHour, dimEndHour },
+            id,
+            accountId,
+            controllerId,
+            name,
+            tempUnit,
+            autoLockMinutes,
+            dimEnabled,
+            dimStartHour,
+            dimEndHour,
             lockedForSeconds: getLockedForSeconds(kiosk, clock.now()),
             online,
             lastSeenAt: online ? new Date(clock.now()) : kiosk.lastSeenAt,

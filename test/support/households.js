@@ -9,7 +9,7 @@ import { waitUntil } from './waitUntil.js';
 
 export const OWNER_PIN = '2468';
 export const OWNER_PASSWORD = 'test-password';
-export const POOL_TIME_ZONE = 'America/New_York';
+const POOL_TIME_ZONE = 'America/New_York';
 
 /** Builds owners, pool systems and kiosks on a running server, through its API. */
 export function createHouseholdFactory({ url, mail, setSubscriptionExpiry }) {

@@ -8,7 +8,7 @@ import { createHouseholdFactory } from './households.js';
 import { generateDatabaseName } from './testStack.js';
 import { waitUntil } from './waitUntil.js';
 
-export const PROCESS_SECRET_KEY = 'test-only-secret-key-0123456789abcdef';
+const PROCESS_SECRET_KEY = 'test-only-secret-key-0123456789abcdef';
 
 function getCommandPath(commandName) {
     return path.resolve(import.meta.dirname, `../../server/bin/${commandName}.js`);

@@ -23,7 +23,15 @@ export function describeSchedule(row, plans, context) {
     const estimate = plan ? describeEstimate(plan, context) : null;
     const skippedReadyAt = row.skippedReadyAt > context.now ? row.skippedReadyAt : null;
     return {
-        ...{ id, accountId, controllerId, bodyId, targetTemp, readyBy, days, keepWarmMinutes, enabled },
+        id,
+        accountId,
+        controllerId,
+        bodyId,
+        targetTemp,
+        readyBy,
+        days,
+        keepWarmMinutes,
+        enabled,
         showOnLock: row.showOnLock,
         lockOrder: row.lockOrder,
         state: getScheduleState(row, context),
