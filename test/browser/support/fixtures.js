@@ -7,6 +7,8 @@ const EXPECTED_CONSOLE_MESSAGES = [
     // Chromium logs each refused request and failed socket, which tests cause on purpose.
     /^Failed to load resource: (net::|the server responded with a status of 4(00|01|02|09|29))/,
     /^WebSocket connection to/,
+    // A list that is being refetched as its pool system is removed.
+    /^Failed to load resource: .* 404 .*controllerId=/,
     // Paper's Snackbar requests the native animation driver on every platform.
     /useNativeDriver/,
 ];

@@ -64,14 +64,15 @@ export async function findAxeViolations(page) {
     }, AXE_OPTIONS);
 }
 
-/** Runs in the page. Resolves once the fonts are loaded and the document is unchanged for three frames. */
+/** Runs in the page. Resolves once the fonts are loaded and the document is still for three frames. */
 async function waitForStableDocument() {
     await document.fonts.ready;
     let previousHtml;
     for (let stableFrameCount = 0; stableFrameCount < 3;) {
         await new Promise(requestAnimationFrame);
         const html = document.body.innerHTML;
-        stableFrameCount = html === previousHtml ? stableFrameCount + 1 : 0;
+        const isAnimating = document.getAnimations().some(({ effect }) => effect.getTiming().iterations !== Infinity);
+        stableFrameCount = html === previousHtml && !isAnimating ? stableFrameCount + 1 : 0;
         previousHtml = html;
     }
 }
