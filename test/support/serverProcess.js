@@ -1,35 +1,14 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { dropDatabase, ensureDatabase, runQuery } from '../../dev/databases.js';
 import { startMailCatcher } from '../../dev/mailCatcher.js';
 import { createHouseholdFactory } from './households.js';
+import { getCommandPath, getSpawnOptions } from './serverCommands.js';
 import { generateDatabaseName } from './testStack.js';
 import { waitUntil } from './waitUntil.js';
 
 const PROCESS_SECRET_KEY = 'test-only-secret-key-0123456789abcdef';
-
-function getCommandPath(commandName) {
-    return path.resolve(import.meta.dirname, `../../server/bin/${commandName}.js`);
-}
-
-// The working directory has no .env, so a developer's own settings stay out.
-function getSpawnOptions(environment) {
-    return { env: { PATH: process.env.PATH, ...environment }, cwd: import.meta.dirname };
-}
-
-/** Runs a command of server/bin to its end. */
-export function runServerCommand(commandName, commandArguments, environment) {
-    return new Promise((resolve) => {
-        execFile(
-            process.execPath,
-            [getCommandPath(commandName), ...commandArguments],
-            getSpawnOptions(environment),
-            (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
-        );
-    });
-}
 
 /** Starts the production entry and resolves once it listens, as the active server or as a standby. */
 async function spawnServer(environment, nodeArguments) {

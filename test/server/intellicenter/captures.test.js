@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { NEEDS_CAPTURES, readCapture } from '../../support/captures.js';
-import { changeBody, CONFIRMED, NO_POLLING, runProbe, toRows } from './driverHarness.js';
+import { runProbe } from '../../support/serverCommands.js';
+import { changeBody, CONFIRMED, NO_POLLING, toRows } from './driverHarness.js';
 import { connectDriver, readSnapshot } from './fixtures.js';
 import { startReplayPanel } from './replayPanel.js';
 

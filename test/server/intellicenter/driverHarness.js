@@ -1,13 +1,8 @@
 // Shared by the IntelliCenter and ScreenLogic tests.
-import { execFile } from 'node:child_process';
-import path from 'node:path';
 import { Duplex } from 'node:stream';
-import { promisify } from 'node:util';
 import { HOUR_MS } from '../../../common/durations.js';
 import { readSnapshotOnce } from '../../../server/equipment/driverConnection.js';
 import { openLoopbackTransport, startConnectedSession, startSession } from '../../support/driverSession.js';
-
-const PROBE_PATH = path.resolve(import.meta.dirname, '../../../server/bin/probe.js');
 
 export const CONFIRMED = { result: 'ok', code: null };
 export const REFUSED = { result: 'failed', code: 'controller_refused' };
@@ -90,9 +85,4 @@ export function createSplittingTransport(chunkLengths) {
             return stream;
         },
     });
-}
-
-export async function runProbe(family, address) {
-    const { stdout } = await promisify(execFile)(process.execPath, [PROBE_PATH, family, address]);
-    return JSON.parse(stdout);
 }

@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import path from 'node:path';
 import { test } from 'node:test';
-import { promisify } from 'node:util';
 import { omniLogicDriver } from '../../../server/drivers/omnilogic/index.js';
 import { readSnapshotOnce } from '../../../server/equipment/driverConnection.js';
 import { NEEDS_CAPTURES, readCapture } from '../../support/captures.js';
+import { runProbe } from '../../support/serverCommands.js';
 import { openLoopbackTransport, startConnectedSession } from '../../support/driverSession.js';
 import { startReplayServer } from './replayServer.js';
 import { NO_RETRY_TIMING } from './simulatedSystem.js';
 
-const PROBE_PATH = path.resolve(import.meta.dirname, '../../../server/bin/probe.js');
 const EMPTY_TELEMETRY = '<STATUS version="1.11" />';
 const SYSTEM_FIELDS = ['model', 'airTemp', 'sharedEquipment', 'serviceMode', 'freezeProtection'];
 const BODY_FIELDS = [
@@ -139,8 +136,7 @@ for (const recording of RECORDINGS) {
 
 test('the probe command prints a recording and sends only reads', NEEDS_CAPTURES, async (t) => {
     const server = await replayRecording(t, RECORDINGS[0]);
-    const { stdout } = await promisify(execFile)(process.execPath, [PROBE_PATH, 'familyB_standard', server.address]);
-    const { airTemp, bodies, circuits } = JSON.parse(stdout);
+    const { airTemp, bodies, circuits } = await runProbe('familyB_standard', server.address);
     assert.deepEqual([airTemp, bodies.map((body) => body.waterTemp), circuits.length], [67, [74, null], 8]);
     assert.deepEqual(
         new Set(server.requests.map(({ name }) => name)),

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { readSettings } from '../../../server/settings.js';
 import { assertApiError } from '../../support/assertions.js';
-import { runServerCommand, startProductionStack } from '../../support/serverProcess.js';
+import { runServerCommand } from '../../support/serverCommands.js';
+import { startProductionStack } from '../../support/serverProcess.js';
 
 const stack = await startProductionStack();
 after(stack.stop);

@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import path from 'node:path';
 import { describe, test } from 'node:test';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { promisify } from 'node:util';
 import { FrameDecoder } from '../../../server/drivers/prologic/rs485/frames.js';
 import { parseMessage } from '../../../server/drivers/prologic/rs485/messages.js';
 import { NEEDS_CAPTURES, readCapture } from '../../support/captures.js';
+import { runProbe } from '../../support/serverCommands.js';
 import { createPanelState } from './panelState.js';
 import { probeAddress, startReplayServer } from './replayServer.js';
 
-const PROBE_SCRIPT = path.resolve(import.meta.dirname, '../../../server/bin/probe.js');
 const HEATER_MODES = ['off', 'heater'];
 const CAPTURES = {
     'idle.bin': { frameCount: 308, poolTemp: 32, airTemp: 33.8, heaterModes: HEATER_MODES },
@@ -88,12 +85,7 @@ describe('ProLogic captures', { ...NEEDS_CAPTURES, concurrency: true }, () => {
         const server = await startReplayServer(testContext, (socket) =>
             socket.write(readCapture('prologic', 'idle.bin')),
         );
-        const { stdout } = await promisify(execFile)(process.execPath, [
-            PROBE_SCRIPT,
-            'familyB_legacy',
-            server.address,
-        ]);
-        assertSnapshot(JSON.parse(stdout), CAPTURES['idle.bin']);
+        assertSnapshot(await runProbe('familyB_legacy', server.address), CAPTURES['idle.bin']);
         assert.equal(await server.countReceivedBytes(), 0);
     });
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { encodeConfiguration, encodeStatus } from '../../../dev/simulators/screenlogic/payloads.js';
 import { NEEDS_CAPTURES, readCapture } from '../../support/captures.js';
-import { runProbe, toRows } from '../intellicenter/driverHarness.js';
+import { runProbe } from '../../support/serverCommands.js';
+import { toRows } from '../intellicenter/driverHarness.js';
 import { readSnapshot } from './fixtures.js';
 import { MAC_ADDRESS, startReplayGateway } from './replayGateway.js';
 
